@@ -1,0 +1,29 @@
+import { AppState } from 'react-native';
+
+export interface AppStateService {
+  /** Fires on return from the background, not after the `inactive` state of a system prompt. */
+  subscribeToForeground(listener: () => void): () => void;
+  subscribeToBackground(listener: () => void): () => void;
+}
+
+export const appState: AppStateService = {
+  subscribeToForeground(listener) {
+    let wasInBackground = AppState.currentState === 'background';
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') {
+        wasInBackground = true;
+      } else if (state === 'active' && wasInBackground) {
+        wasInBackground = false;
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  },
+
+  subscribeToBackground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') listener();
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,7 @@
+import { openSettings } from 'expo-linking';
+
+export interface SystemSettingsService {
+  openSettings(): Promise<void>;
+}
+
+export const systemSettings: SystemSettingsService = { openSettings };
