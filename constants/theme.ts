@@ -93,6 +93,21 @@ export interface Theme {
 export const lightTheme: Theme = { isDark: false, colors: lightColors };
 export const darkTheme: Theme = { isDark: true, colors: darkColors };
 
+/** The palette of the mark and illustrations, shared by both schemes. Never used for text. */
+export const artworkColors = {
+  white: '#FFFFFF',
+  outline: '#312E81',
+  indigo: '#818CF8',
+  amber: '#FBBF24',
+  amberLight: '#FEF3C7',
+  amberDark: '#D97706',
+  orange: '#FB923C',
+  red: '#F43F5E',
+  pink: '#F9A8D4',
+  green: '#34D399',
+  greenDark: '#059669',
+} as const;
+
 export interface ColorPair {
   foreground: ColorRole;
   background: ColorRole;
