@@ -1,0 +1,5 @@
+export type AccountRefusalCode = never;
+
+export const accountRequestSchemas = {};
+
+export interface AccountResponses {}

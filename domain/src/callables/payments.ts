@@ -1,0 +1,5 @@
+export type PaymentRefusalCode = never;
+
+export const paymentRequestSchemas = {};
+
+export interface PaymentResponses {}

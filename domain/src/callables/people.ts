@@ -1,0 +1,5 @@
+export type PeopleRefusalCode = never;
+
+export const peopleRequestSchemas = {};
+
+export interface PeopleResponses {}

@@ -1,0 +1,5 @@
+export type RefundRefusalCode = never;
+
+export const refundRequestSchemas = {};
+
+export interface RefundResponses {}

@@ -1,0 +1,5 @@
+export type RosterRefusalCode = never;
+
+export const rosterRequestSchemas = {};
+
+export interface RosterResponses {}

@@ -1,0 +1,3 @@
+export const statementRequestSchemas = {};
+
+export interface StatementResponses {}

@@ -1,0 +1,5 @@
+export type WithdrawalRefusalCode = never;
+
+export const withdrawalRequestSchemas = {};
+
+export interface WithdrawalResponses {}

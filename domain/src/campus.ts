@@ -1,0 +1,106 @@
+import {
+  addDays,
+  isWeekend,
+  type CampusDate,
+  type CampusDateTime,
+  type CampusTime,
+  type EpochMs,
+} from './campusTime';
+
+export const DATA_FORMAT_VERSION = 1;
+export const SETTINGS_DOCUMENT_ID = 'campus';
+export const MAX_DINING_PLAN_COUNT = 30;
+export const MAX_RESIDENCE_COUNT = 200;
+
+export const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
+export type Meal = (typeof MEALS)[number];
+
+/** A range without vouchers or admissions. It includes both `startDate` and `endDate`. */
+export interface ClosedRange {
+  name: string;
+  startDate: CampusDate;
+  endDate: CampusDate;
+}
+
+export interface Settings {
+  formatVersion: number;
+  /** An IANA name, fixed at set-up. */
+  timezone: string;
+  voucherValueCents: number;
+  cutoffTime: CampusTime;
+  closedRanges: ClosedRange[];
+  isCardAdmissionEnabled: boolean;
+  voucherReplacesLunch: boolean;
+  /** When month-end expiry was enabled, or `null` while it is off. Earlier month ends are exempt. */
+  monthEndExpiryEnabledAt: EpochMs | null;
+}
+
+/** Includes `start` and excludes `end`. */
+export interface TimeRange {
+  start: CampusTime;
+  end: CampusTime;
+}
+
+/** Stored under its `meal` as the document id. */
+export interface MealWindow extends TimeRange {
+  meal: Meal;
+  /** Replaces `start` and `end` on Saturdays and Sundays. */
+  weekend: TimeRange | null;
+}
+
+export interface DiningPlan {
+  id: string;
+  name: string;
+  meals: Meal[];
+  lunchVoucherEligible: boolean;
+  isWeekdayOnly: boolean;
+}
+
+export interface Residence {
+  id: string;
+  name: string;
+}
+
+export const DEFAULT_SETTINGS: Omit<Settings, 'timezone'> = {
+  formatVersion: DATA_FORMAT_VERSION,
+  voucherValueCents: 4500,
+  cutoffTime: '10:00',
+  closedRanges: [],
+  isCardAdmissionEnabled: false,
+  voucherReplacesLunch: false,
+  monthEndExpiryEnabledAt: null,
+};
+
+export const DEFAULT_MEAL_WINDOWS: MealWindow[] = [
+  { meal: 'breakfast', start: '07:00', end: '08:30', weekend: null },
+  { meal: 'lunch', start: '12:00', end: '14:00', weekend: null },
+  { meal: 'dinner', start: '17:30', end: '20:00', weekend: null },
+];
+
+export function getTimeRange(window: MealWindow, date: CampusDate): TimeRange {
+  return window.weekend && isWeekend(date) ? window.weekend : window;
+}
+
+export function isWindowOpen(window: MealWindow, { date, time }: CampusDateTime): boolean {
+  const { start, end } = getTimeRange(window, date);
+  return start <= time && time < end;
+}
+
+export function includesMeal(plan: DiningPlan | null, meal: Meal, date: CampusDate): boolean {
+  if (plan === null || (plan.isWeekdayOnly && isWeekend(date))) return false;
+  return plan.meals.includes(meal);
+}
+
+export function findDiningPlan(plans: DiningPlan[], planId: string | null): DiningPlan | null {
+  return plans.find((plan) => plan.id === planId) ?? null;
+}
+
+export function findClosedRange(settings: Settings, date: CampusDate): ClosedRange | undefined {
+  return settings.closedRanges.find((range) => range.startDate <= date && date <= range.endDate);
+}
+
+/** Returns the first date on or after `date` that is in no closed range. */
+export function getNextOpenDate(settings: Settings, date: CampusDate): CampusDate {
+  const range = findClosedRange(settings, date);
+  return range ? getNextOpenDate(settings, addDays(range.endDate, 1)) : date;
+}

@@ -1,0 +1,33 @@
+import type { EpochMs } from './campusTime';
+
+export const MIN_WITHDRAWAL_CENTS = 5000;
+
+/** Stored under `merchantId`. The full account number stays with the payout provider. */
+export interface BankAccount {
+  merchantId: string;
+  holder: string;
+  bank: string;
+  branchCode: string;
+  accountLast4: string;
+  providerBeneficiaryId: string;
+}
+
+export type WithdrawalStatus = 'requested' | 'processing' | 'paid' | 'failed';
+
+export const IN_PROGRESS_STATUSES: WithdrawalStatus[] = ['requested', 'processing'];
+
+export interface Withdrawal {
+  id: string;
+  merchantId: string;
+  shopName: string;
+  amountCents: number;
+  status: WithdrawalStatus;
+  /** The beneficiary at the time of the request. */
+  bankAccount: BankAccount;
+  batchId: string | null;
+  providerRef: string | null;
+  failureReason: string | null;
+  createdAt: EpochMs;
+  /** When `status` became `paid` or `failed`. */
+  settledAt: EpochMs | null;
+}

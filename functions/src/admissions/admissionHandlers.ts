@@ -1,0 +1,3 @@
+import { issueQrToken } from './issueQrToken';
+
+export const admissionHandlers = { issueQrToken };

@@ -1,0 +1,37 @@
+import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
+import type { TransactionContext } from './transactionContext';
+
+/** A document reference without its write methods. */
+export interface ReadableReference<Data> {
+  path: string;
+  get(): Promise<Pick<DocumentSnapshot<Data>, 'data'>>;
+}
+
+export type References = Record<string, ReadableReference<unknown>>;
+
+export type Documents<Batch extends References> = {
+  [Key in keyof Batch]: Batch[Key] extends ReadableReference<infer Data> ? Data | null : never;
+};
+
+type Reader = Pick<TransactionContext, 'db'> & Partial<Pick<TransactionContext, 'transaction'>>;
+
+/**
+ * Reads `references` and `extraReferences` in one round trip, inside `transaction` when there is
+ * one. Returns the data under the same keys, with `null` for a missing document.
+ */
+export async function readDocuments<Batch extends References, Extra extends References = Batch>(
+  { db, transaction }: Reader,
+  references: Batch,
+  extraReferences?: Extra,
+): Promise<Documents<Batch> & Documents<Extra>> {
+  const entries = Object.entries({ ...references, ...extraReferences });
+  const documentReferences = entries.map(([, { path }]) => db.firestore.doc(path));
+  const snapshots = await (transaction ?? db.firestore).getAll(...documentReferences);
+  const documents = entries.map(([key], index) => [key, snapshots[index]?.data() ?? null]);
+  return Object.fromEntries(documents);
+}
+
+export async function readQuery<Data>(query: Query<Data>): Promise<Data[]> {
+  const snapshot = await query.get();
+  return snapshot.docs.map((document) => document.data());
+}

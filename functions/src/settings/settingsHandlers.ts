@@ -1,0 +1,3 @@
+import { getServerTime } from './getServerTime';
+
+export const settingsHandlers = { getServerTime };
