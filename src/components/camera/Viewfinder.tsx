@@ -1,0 +1,71 @@
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { size, spacing } from '@/constants/theme';
+import { Text } from '@/src/components/ui/Text';
+import { useTheme } from '@/src/hooks/useTheme';
+
+import type { CodeScannerProps } from './CodeScanner';
+import { ScanFrame } from './ScanFrame';
+import { ViewfinderHeader } from './ViewfinderHeader';
+
+export function Viewfinder({
+  scanner,
+  codeKind,
+  title,
+  hint,
+  onClose,
+  isBusy = false,
+  banner,
+  footer,
+  hasTabBar = false,
+}: CodeScannerProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { Preview, previewProps, isFocused, status, toggleTorch } = scanner;
+  const overlayStyle = { backgroundColor: colors.cameraOverlay };
+  const paddingBottom = spacing.lg + (hasTabBar ? 0 : insets.bottom);
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.cameraBackground }]}>
+      {isFocused && <StatusBar style="light" />}
+      {isFocused && status === 'granted' && <Preview codeKind={codeKind} {...previewProps} />}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[overlayStyle, { paddingTop: insets.top }]}>
+          <ViewfinderHeader
+            title={title}
+            isTorchOn={previewProps.isTorchOn}
+            onToggleTorch={toggleTorch}
+            onClose={onClose}
+          />
+        </View>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grow}
+        >
+          <View style={[styles.aboveFrame, overlayStyle]} />
+          <ScanFrame isWide={codeKind === 'card'} isBusy={isBusy} />
+          <View style={[styles.belowFrame, overlayStyle]}>
+            <Text variant="bodyStrong" color="onCamera" align="center">
+              {hint}
+            </Text>
+          </View>
+        </ScrollView>
+        <View style={[styles.footer, overlayStyle, { paddingBottom }]}>
+          {banner}
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  aboveFrame: { flexGrow: 1, minHeight: spacing.sm },
+  belowFrame: { flexGrow: 1, paddingTop: spacing.xl, paddingHorizontal: spacing.xxxl },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: size.screenPadding },
+});
