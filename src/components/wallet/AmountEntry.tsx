@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { formatAmount } from '@skaftin/domain/money';
+import { spacing } from '@/constants/theme';
+import type { useAmountInput } from '@/src/hooks/useAmountInput';
+import { AmountDisplay } from '../ui/AmountDisplay';
+import { Chip } from '../ui/Chip';
+import { FieldMessage } from '../ui/FieldMessage';
+import { Keypad } from '../ui/Keypad';
+
+interface AmountEntryProps {
+  input: ReturnType<typeof useAmountInput>;
+  /** A chip that fills in an amount, such as the full balance. */
+  shortcut?: { label: string; amountCents: number };
+  errorMessage?: string | null;
+  hint?: string;
+  isDisabled?: boolean;
+}
+
+/** The body of every screen that asks for an amount. */
+export function AmountEntry({ input, shortcut, errorMessage, hint, isDisabled }: AmountEntryProps) {
+  return (
+    <>
+      <View style={styles.amount}>
+        <AmountDisplay text={input.text} isInvalid={Boolean(errorMessage)} />
+        <FieldMessage errorMessage={errorMessage} hint={hint} />
+        {shortcut && shortcut.amountCents > 0 && (
+          <Chip
+            label={`${shortcut.label} · ${formatAmount(shortcut.amountCents)}`}
+            isDisabled={isDisabled}
+            onPress={() => input.setAmountCents(shortcut.amountCents)}
+          />
+        )}
+      </View>
+      <Keypad onKeyPress={input.pressKey} isDisabled={isDisabled} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import type {
+  CallableNameWith,
+  CallableRequest,
+  CallableResponse,
+} from '@skaftin/domain/callables';
+import { callableApi } from '@/src/store/callableApi';
+
+/** Loads a callable that returns a `Page`, one page at a time. */
+export function useCallablePages<Name extends CallableNameWith<'cursor'>>(
+  name: Name,
+  request: Omit<CallableRequest<Name>, 'cursor'>,
+) {
+  const query = callableApi.useGetPagesInfiniteQuery({ name, request });
+  const pages = query.currentData?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  return {
+    // One endpoint serves every paged callable, and `name` is part of its cache key.
+    data: items as CallableResponse<Name>['items'] | undefined,
+    errorMessage: query.isFetching ? null : (query.error?.message ?? null),
+    retry: query.isFetchNextPageError ? loadNextPage : query.refetch,
+    isLoadingNextPage: query.isFetchingNextPage,
+    loadNextPage,
+  };
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { MINUTE_MS, type EpochMs } from '@skaftin/domain/campusTime';
+import { NO_CONNECTION_MESSAGE } from '@/src/messages/commonMessages';
+import type { SavedKey, SavedValues } from '@/src/store/savedData';
+import { selectClockOffsetMs } from '@/src/store/sessionSlice';
+import { useAppSelector } from '@/src/store/store';
+import type { QueryResult } from './queryResult';
+import { useIsOnline } from './useConnection';
+import { useSavedEntry, useSavedValue } from './useSavedValue';
+import { useListener, type Subscribe } from './useSubscription';
+
+/** Data saved longer ago than this at mount counts as stale until the server confirms it. */
+const MAX_UNCONFIRMED_AGE_MS = MINUTE_MS;
+
+export interface SavedQueryResult<Data> extends QueryResult<Data> {
+  /** When `data` was received, in server time, or `null` while `data` is live. */
+  lastUpdatedAt: EpochMs | null;
+}
+
+/** Live data that is saved under `key` and shown offline. Memoise `subscribe`. */
+export function useSavedSubscription<Key extends SavedKey>(
+  key: Key,
+  subscribe: Subscribe<SavedValues[Key]>,
+): SavedQueryResult<SavedValues[Key]> {
+  const [data, setData] = useSavedValue(key);
+  const savedAt = useSavedEntry(key)?.savedAt;
+  const listener = useListener(subscribe, setData);
+  const isOnline = useIsOnline();
+  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
+  const [mountedAt] = useState(Date.now);
+
+  const errorMessage = isOnline ? listener.errorMessage : NO_CONNECTION_MESSAGE;
+  const isStale =
+    savedAt !== undefined &&
+    (errorMessage !== null || savedAt < mountedAt - MAX_UNCONFIRMED_AGE_MS);
+  return {
+    data,
+    errorMessage,
+    retry: listener.retry,
+    lastUpdatedAt: isStale ? savedAt + clockOffsetMs : null,
+  };
+}
