@@ -7,7 +7,7 @@ import { asyncExitHook } from 'exit-hook';
 import waitFor from 'p-wait-for';
 
 import { createOfflineCliEnvironment, writeEmulatorConfig } from './emulatorConfig';
-import { readLogTail } from './emulatorLog';
+import { READY_LOG_TEXT, readLogTail } from './emulatorLog';
 import { resolveEmulatorPorts, type EmulatorPorts } from './emulatorPorts';
 import { checkPrerequisites } from './prerequisites';
 
@@ -16,7 +16,6 @@ export const EMULATOR_PROJECT_ID = 'demo-skaftin';
 // The first start on a machine includes the CLI's download of the Firestore emulator.
 const START_TIMEOUT_MS = 300_000;
 const STOP_TIMEOUT_MS = 30_000;
-const READY_LOG_TEXT = 'Running script:';
 const LOAD_FAILURE_LOG_TEXT = 'Failed to load function definition';
 
 // `emulators:exec` shuts everything down when this command ends, and the command ends when its
@@ -113,6 +112,7 @@ async function spawnCli(
     {
       cwd: runDirectory,
       env: {
+        ...process.env,
         // The emulator starts one process for each concurrent call, up to this limit.
         FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_MS / 1000),
