@@ -152,7 +152,8 @@ export const size = {
 export const opacity = { pressed: 0.72, disabled: 0.5 } as const;
 
 export const shadow = {
-  card: { boxShadow: '0 1px 3px rgba(15, 23, 42, 0.08)' },
+  // The 1-point ring keeps a card distinct on a sheet, which has the same surface colour.
+  card: { boxShadow: '0 0 0 1px rgba(148, 163, 184, 0.12), 0 1px 3px rgba(15, 23, 42, 0.06)' },
   raised: { boxShadow: '0 8px 24px rgba(15, 23, 42, 0.16)' },
 } as const;
 

@@ -28,8 +28,8 @@ export function BrandMark({ size = 56 }: BrandMarkProps) {
             fill={amber}
           />
           <G stroke={outline} strokeLinecap="round">
-            <Path d="M33 57v4M63 57v4" strokeWidth={7} />
-            <Path d="M39 69a11 11 0 0 0 18 0" strokeWidth={5} />
+            <Path d="M32 58v3M64 58v3" strokeWidth={7} />
+            <Path d="M40 70a10 10 0 0 0 16 0" strokeWidth={5} />
           </G>
         </G>
       </Svg>

@@ -58,7 +58,6 @@ export function BottomSheet({
             role="button"
             aria-label="Dismiss"
             aria-hidden={!isDismissible}
-            tabIndex={-1}
             onPress={handleDismiss}
             style={[styles.fill, { minHeight: insets.top + spacing.xxl }]}
           />

@@ -7,7 +7,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { size, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
 import { CalendarDay } from './CalendarDay';
 import { IconButton } from './IconButton';
@@ -72,15 +72,14 @@ export function Calendar({ value, minDate, maxDate, onChange }: CalendarProps) {
           const date = format(day, 'yyyy-MM-dd');
           const isOutOfRange = Boolean((minDate && date < minDate) || (maxDate && date > maxDate));
           return (
-            <View key={date} style={[styles.column, styles.cell]}>
-              {day.getMonth() === month.getMonth() && (
-                <CalendarDay
-                  day={day}
-                  isSelected={date === value}
-                  isDisabled={isOutOfRange}
-                  onPress={() => onChange(date)}
-                />
-              )}
+            <View key={date} style={styles.column}>
+              <CalendarDay
+                day={day}
+                isInMonth={day.getMonth() === month.getMonth()}
+                isSelected={date === value}
+                isDisabled={isOutOfRange}
+                onPress={() => onChange(date)}
+              />
             </View>
           );
         })}
@@ -95,5 +94,4 @@ const styles = StyleSheet.create({
   month: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { width: '14.28%' },
-  cell: { height: size.touchTarget },
 });

@@ -8,13 +8,15 @@ import { Text } from './Text';
 
 interface CalendarDayProps {
   day: Date;
+  isInMonth: boolean;
   isSelected: boolean;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-export function CalendarDay({ day, isSelected, isDisabled, onPress }: CalendarDayProps) {
+export function CalendarDay({ day, isInMonth, isSelected, isDisabled, onPress }: CalendarDayProps) {
   const { colors } = useTheme();
+  const unselectedColor = isInMonth ? 'text' : 'textSecondary';
   return (
     <Pressable
       role="button"
@@ -30,8 +32,8 @@ export function CalendarDay({ day, isSelected, isDisabled, onPress }: CalendarDa
       ]}
     >
       <Text
-        variant={isDisabled ? 'body' : 'bodyStrong'}
-        color={isSelected ? 'onPrimary' : 'text'}
+        variant={isInMonth && !isDisabled ? 'bodyStrong' : 'body'}
+        color={isSelected ? 'onPrimary' : unselectedColor}
         maxFontSizeMultiplier={1.5}
       >
         {day.getDate()}

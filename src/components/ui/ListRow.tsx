@@ -10,6 +10,9 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useWindowLayout } from './useWindowLayout';
 
+/** A longer value or badge moves under the caption, so that the title keeps its width. */
+const MAX_INLINE_STATUS_LENGTH = { narrow: 8, regular: 16 };
+
 export interface ListRowProps {
   title: string;
   caption?: string;
@@ -54,7 +57,9 @@ export function ListRow({
   const { colors } = useTheme();
   const { isNarrow, isLargeText } = useWindowLayout();
   const statusLength = Math.max(value?.length ?? 0, badge?.label.length ?? 0);
-  const isStacked = isLargeText || statusLength > (isNarrow ? 8 : 16);
+  const isStacked =
+    isLargeText ||
+    statusLength > (isNarrow ? MAX_INLINE_STATUS_LENGTH.narrow : MAX_INLINE_STATUS_LENGTH.regular);
   const rowStyle = [styles.row, !isFlush && styles.padded];
 
   const status = statusLength > 0 && (

@@ -4,8 +4,8 @@ import QRCode from 'react-native-qrcode-svg';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 
-/** Gives the standard four modules a side for symbols of 33 modules (version 4) or more. */
-const QUIET_ZONE_RATIO = 0.1;
+/** Gives the standard four modules a side for symbols of 29 modules (version 3) or more. */
+const QUIET_ZONE_RATIO = 0.11;
 
 interface QrCodeProps {
   value: string;

@@ -7,17 +7,17 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { durationMs, radius, type ColorRole } from '@/constants/theme';
+import { artworkColors, durationMs, radius, type ColorRole } from '@/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { useWindowLayout } from './useWindowLayout';
 
 const STATUS_STYLES = {
-  success: { icon: 'checkmark', fill: 'verdictSuccess', halo: 'success' },
-  failure: { icon: 'close', fill: 'verdictError', halo: 'error' },
-  pending: { icon: 'time-outline', fill: 'primary', halo: 'accent' },
-} as const satisfies Record<string, { icon: IconName; fill: ColorRole; halo: ColorRole }>;
+  success: { icon: 'checkmark', fill: 'verdictSuccess', halo: artworkColors.green },
+  failure: { icon: 'close', fill: 'verdictError', halo: artworkColors.red },
+  pending: { icon: 'time-outline', fill: 'primary', halo: artworkColors.indigo },
+} as const satisfies Record<string, { icon: IconName; fill: ColorRole; halo: string }>;
 
 export type ResultStatus = keyof typeof STATUS_STYLES;
 
@@ -40,7 +40,7 @@ export function ResultMark({ status, icon = STATUS_STYLES[status].icon }: Result
 
   return (
     <Animated.View aria-hidden style={[{ width: diameter, height: diameter }, scaleStyle]}>
-      <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: colors[halo] }]} />
+      <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: halo }]} />
       <View style={[styles.disc, { margin: diameter / 9, backgroundColor: colors[fill] }]}>
         <Icon name={icon} size={diameter * 0.45} color="onVerdict" />
       </View>
@@ -49,6 +49,6 @@ export function ResultMark({ status, icon = STATUS_STYLES[status].icon }: Result
 }
 
 const styles = StyleSheet.create({
-  halo: { borderRadius: radius.full, opacity: 0.14 },
+  halo: { borderRadius: radius.full, opacity: 0.22 },
   disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
 });
