@@ -40,3 +40,15 @@ export interface DailyRevenue {
 export function getDailyRevenueId(merchantId: string, date: CampusDate): string {
   return `${merchantId}_${date}`;
 }
+
+/** The stored status can lag by a minute, so this decides whether a charge has expired. */
+export function isOverdue({ status, expiresAt }: Payment, now: EpochMs): boolean {
+  return status === 'pending' && now >= expiresAt;
+}
+
+/** Returns the first name and surname initial. A lower-case particle (`van`) starts a surname. */
+export function abbreviateName(fullName: string): string {
+  const [firstName = '', ...otherNames] = fullName.trim().split(/\s+/);
+  const [initial] = otherNames.find((name) => /^\p{Ll}/u.test(name)) ?? otherNames.at(-1) ?? '';
+  return initial ? `${firstName} ${initial.toUpperCase()}.` : firstName;
+}

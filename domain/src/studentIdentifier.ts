@@ -10,3 +10,11 @@ export const cardIdentifierSchema = object({
 }).required();
 
 export type CardIdentifier = InferType<typeof cardIdentifierSchema>;
+
+/** A `CardIdentifier`, or the text of a scanned entry QR code. */
+export const studentIdentifierSchema = object({
+  method: string<IdentificationMethod>().oneOf(['qr', 'card', 'studentNumber']).required(),
+  text: scannedTextSchema,
+}).required();
+
+export type StudentIdentifier = InferType<typeof studentIdentifierSchema>;

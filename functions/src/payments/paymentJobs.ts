@@ -1,3 +1,6 @@
 import type { ScheduledJob } from '../calls/scheduledJob';
+import { expirePayments } from './expirePayments';
 
-export const paymentJobs = {} satisfies Record<string, ScheduledJob>;
+export const paymentJobs = {
+  expirePayments: { schedule: '* * * * *', run: expirePayments },
+} satisfies Record<string, ScheduledJob>;
