@@ -31,3 +31,27 @@ export interface Withdrawal {
   /** When `status` became `paid` or `failed`. */
   settledAt: EpochMs | null;
 }
+
+export const MAX_PAYOUT_BATCH_SIZE = 200;
+
+export interface PayoutTotals {
+  withdrawalCount: number;
+  totalCents: number;
+}
+
+/** Withdrawals that an admin pays together. Its members are fixed at creation. */
+export interface PayoutBatch extends PayoutTotals {
+  id: string;
+  /** Counts from 1, in order of creation. */
+  sequenceNumber: number;
+  /** How many of its withdrawals are neither paid nor failed. */
+  processingCount: number;
+  createdAt: EpochMs;
+}
+
+export function getPayoutTotals(withdrawals: Withdrawal[]): PayoutTotals {
+  return {
+    withdrawalCount: withdrawals.length,
+    totalCents: withdrawals.reduce((sum, { amountCents }) => sum + amountCents, 0),
+  };
+}

@@ -14,3 +14,9 @@ export interface Page<Item> {
 export function createMutationSchema<Fields extends ObjectShape>(fields: Fields) {
   return object({ ...fields, idempotencyKey: idempotencyKeySchema });
 }
+
+/** The response of a callable that exports a spreadsheet. */
+export interface CsvFile {
+  fileName: string;
+  csv: string;
+}

@@ -1,3 +1,11 @@
-export const statementRequestSchemas = {};
+import { object } from 'yup';
+import { campusMonthSchema } from '../fieldSchemas';
+import type { CsvFile } from './contract';
 
-export interface StatementResponses {}
+export const statementRequestSchemas = {
+  exportStatement: object({ month: campusMonthSchema }),
+};
+
+export interface StatementResponses {
+  exportStatement: CsvFile;
+}

@@ -1,1 +1,3 @@
-export const refundHandlers = {};
+import { refundPayment } from './refundPayment';
+
+export const refundHandlers = { refundPayment };

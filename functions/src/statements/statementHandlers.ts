@@ -1,1 +1,3 @@
-export const statementHandlers = {};
+import { exportStatement } from './exportStatement';
+
+export const statementHandlers = { exportStatement };
