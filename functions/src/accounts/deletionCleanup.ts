@@ -1,0 +1,60 @@
+import { DAY_MS } from '@skaftin/domain/campusTime';
+import {
+  Timestamp,
+  type DocumentData,
+  type Query,
+  type UpdateData,
+} from 'firebase-admin/firestore';
+import { readQuery } from '../database/readDocuments';
+import type { Dependencies } from '../dependencies';
+import { getDeletionCollection, type DeletionRecord } from './deletionRecord';
+import { forEachPage } from './forEachPage';
+import { ignoreUserNotFound } from './ignoreUserNotFound';
+
+const COMPLETED_RECORD_TTL_MS = 30 * DAY_MS;
+const MAX_RESUMED_DELETION_COUNT = 20;
+
+/** Every step is idempotent. The login goes last, so that its owner can retry after a failure. */
+export async function completeDeletion(
+  { db, auth, clock, payoutProvider }: Dependencies,
+  { userId, role }: DeletionRecord,
+): Promise<void> {
+  if (role === 'student') {
+    await updateDocuments(db.payments.where('studentId', '==', userId), { studentName: null });
+  }
+  if (role === 'merchant') {
+    await updateDocuments(db.withdrawals.where('merchantId', '==', userId), {
+      'bankAccount.holder': '',
+      'bankAccount.accountLast4': '',
+    });
+    await payoutProvider.removeBeneficiaries(userId);
+  }
+  await auth.deleteUser(userId).catch(ignoreUserNotFound);
+
+  const deleteAt = Timestamp.fromMillis(clock.getNow() + COMPLETED_RECORD_TTL_MS);
+  await getDeletionCollection(db).doc(userId).update({ isComplete: true, deleteAt });
+}
+
+/** Completes the deletions that were interrupted and that their owners did not retry. */
+export async function resumeDeletions(dependencies: Dependencies): Promise<void> {
+  const incompleteRecords = getDeletionCollection(dependencies.db).where('isComplete', '==', false);
+  const records = await readQuery(incompleteRecords.limit(MAX_RESUMED_DELETION_COUNT));
+  const results = await Promise.allSettled(
+    records.map((record) => completeDeletion(dependencies, record)),
+  );
+  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} of ${records.length} deletions failed`);
+  }
+}
+
+function updateDocuments<Data extends DocumentData>(
+  query: Query<Data, Data>,
+  fields: UpdateData<Data>,
+): Promise<void> {
+  return forEachPage(query, (documents) => {
+    const batch = query.firestore.batch();
+    for (const document of documents) batch.update(document.ref, fields);
+    return batch.commit();
+  });
+}
