@@ -11,6 +11,9 @@ export const DATA_FORMAT_VERSION = 1;
 export const SETTINGS_DOCUMENT_ID = 'campus';
 export const MAX_DINING_PLAN_COUNT = 30;
 export const MAX_RESIDENCE_COUNT = 200;
+export const MAX_CLOSED_RANGE_COUNT = 50;
+export const MIN_VOUCHER_VALUE_CENTS = 100;
+export const MAX_VOUCHER_VALUE_CENTS = 50_000;
 
 export const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
 export type Meal = (typeof MEALS)[number];
@@ -48,6 +51,12 @@ export interface MealWindow extends TimeRange {
   weekend: TimeRange | null;
 }
 
+export interface MealOverlap {
+  meal: Meal;
+  range: TimeRange;
+  isOnWeekend: boolean;
+}
+
 export interface DiningPlan {
   id: string;
   name: string;
@@ -78,12 +87,34 @@ export const DEFAULT_MEAL_WINDOWS: MealWindow[] = [
 ];
 
 export function getTimeRange(window: MealWindow, date: CampusDate): TimeRange {
-  return window.weekend && isWeekend(date) ? window.weekend : window;
+  return isWeekend(date) ? getWeekendRange(window) : window;
 }
 
 export function isWindowOpen(window: MealWindow, { date, time }: CampusDateTime): boolean {
   const { start, end } = getTimeRange(window, date);
   return start <= time && time < end;
+}
+
+export function getWeekendRange(window: MealWindow): TimeRange {
+  return window.weekend ?? window;
+}
+
+/** Returns the first other meal whose times overlap those of `window`, weekdays before weekends. */
+export function findMealOverlap(window: MealWindow, windows: MealWindow[]): MealOverlap | null {
+  const otherWindows = windows.filter(({ meal }) => meal !== window.meal);
+  const candidates = [
+    ...otherWindows.map((other) => ({ meal: other.meal, range: other, isOnWeekend: false })),
+    ...otherWindows.map((other) => ({
+      meal: other.meal,
+      range: getWeekendRange(other),
+      isOnWeekend: true,
+    })),
+  ];
+  const overlap = candidates.find(({ range, isOnWeekend }) => {
+    const { start, end } = isOnWeekend ? getWeekendRange(window) : window;
+    return start < range.end && range.start < end;
+  });
+  return overlap ?? null;
 }
 
 export function includesMeal(plan: DiningPlan | null, meal: Meal, date: CampusDate): boolean {
@@ -103,4 +134,9 @@ export function findClosedRange(settings: Settings, date: CampusDate): ClosedRan
 export function getNextOpenDate(settings: Settings, date: CampusDate): CampusDate {
   const range = findClosedRange(settings, date);
   return range ? getNextOpenDate(settings, addDays(range.endDate, 1)) : date;
+}
+
+/** Dining plan or residence names with the same normalised form count as the same name. */
+export function normaliseName(name: string): string {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 }

@@ -1,0 +1,3 @@
+export type ReportParamList = { Reports: undefined; Reconciliation: undefined };
+
+export const reportRoutes = <></>;

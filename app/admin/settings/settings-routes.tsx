@@ -1,0 +1,3 @@
+export type SettingsParamList = { DiningPlans: undefined; Residences: undefined };
+
+export const settingsRoutes = <></>;
