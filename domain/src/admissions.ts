@@ -1,6 +1,16 @@
-import type { Meal } from './campus';
-import type { CampusDate, EpochMs } from './campusTime';
+import {
+  findClosedRange,
+  getTimeRange,
+  includesMeal,
+  isWindowOpen,
+  type DiningPlan,
+  type Meal,
+  type MealWindow,
+  type Settings,
+} from './campus';
+import type { CampusDate, CampusDateTime, EpochMs } from './campusTime';
 import type { IdentificationMethod } from './studentIdentifier';
+import type { Voucher } from './vouchers';
 
 export interface Admission {
   id: string;
@@ -19,10 +29,51 @@ export interface AdmissionCounts extends Partial<Record<Meal, number>> {
   date: CampusDate;
 }
 
+export interface AdmissionConditions {
+  dateTime: CampusDateTime;
+  settings: Settings;
+  mealWindow: MealWindow;
+  isStudentActive: boolean;
+  diningPlan: DiningPlan | null;
+  voucher: Voucher | null;
+  hasEarlierAdmission: boolean;
+}
+
 export function getAdmissionId(studentId: string, date: CampusDate, meal: Meal): string {
   return `${studentId}_${date}_${meal}`;
 }
 
 export function getAdmissionCountsId(residenceId: string, date: CampusDate): string {
   return `${residenceId}_${date}`;
+}
+
+/** Returns the first rule that forbids the admission, or `null` when it is allowed. */
+export function getAdmissionRefusalCode(conditions: AdmissionConditions) {
+  const { dateTime, settings, mealWindow, diningPlan, voucher } = conditions;
+  if (!conditions.isStudentActive) return 'student_inactive';
+  if (findClosedRange(settings, dateTime.date)) return 'campus_closed';
+  if (!includesMeal(diningPlan, mealWindow.meal, dateTime.date)) return 'not_eligible';
+  if (!isWindowOpen(mealWindow, dateTime)) return 'outside_meal_time';
+  if (conditions.hasEarlierAdmission) return 'already_admitted';
+  if (isReplacedByVoucher(mealWindow.meal, settings, voucher)) return 'voucher_replaces_lunch';
+  return null;
+}
+
+export function isReplacedByVoucher(
+  meal: Meal,
+  settings: Settings,
+  voucher: Voucher | null,
+): boolean {
+  return meal === 'lunch' && settings.voucherReplacesLunch && voucher?.status === 'active';
+}
+
+/** Returns the window that is open at `time`, or else the next one on `date`. */
+export function findCurrentOrNextWindow(
+  mealWindows: MealWindow[],
+  { date, time }: CampusDateTime,
+): MealWindow | undefined {
+  const getEnd = (window: MealWindow) => getTimeRange(window, date).end;
+  return mealWindows
+    .filter((window) => time < getEnd(window))
+    .sort((first, second) => getEnd(first).localeCompare(getEnd(second)))[0];
 }
