@@ -1,0 +1,5 @@
+export type ScannerParamList = { ScanEntry: undefined };
+
+export function ScannerNavigator() {
+  return null;
+}
