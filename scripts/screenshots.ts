@@ -1,0 +1,4 @@
+import { runPlaywright } from './support/runPlaywright';
+import { runScript } from './support/runScript';
+
+runScript(() => runPlaywright('screenshots'));
