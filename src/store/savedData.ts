@@ -26,6 +26,8 @@ export interface SavedValues {
   studentDiningPlan: DiningPlan | null;
   studentResidence: Residence | null;
   voucher: Voucher | null;
+  /** A charge whose approval was sent and whose outcome has not arrived. */
+  unconfirmedCharge: Payment | null;
   admissions: Admission[];
   qrToken: QrToken;
 

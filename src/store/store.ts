@@ -8,9 +8,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { Services } from '@/src/services/services';
 import { callableApi } from './callableApi';
 import { connectionSlice } from './connectionSlice';
+import { paymentRecoverySlice } from './paymentRecoverySlice';
 import { sessionSlice } from './sessionSlice';
 
-const rootReducer = combineSlices(sessionSlice, connectionSlice, callableApi);
+const rootReducer = combineSlices(sessionSlice, connectionSlice, paymentRecoverySlice, callableApi);
 
 export function createStore(services: Services) {
   return configureStore({

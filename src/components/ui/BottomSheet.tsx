@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ComponentType, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +25,8 @@ interface BottomSheetProps {
   children: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  /** Replaces the `Modal` that presents the sheet. */
+  Container?: ComponentType<ModalProps>;
   testID?: string;
 }
 
@@ -28,6 +38,7 @@ export function BottomSheet({
   isDismissible = true,
   children,
   footer,
+  Container = Modal,
   testID,
 }: BottomSheetProps) {
   const { colors } = useTheme();
@@ -38,7 +49,7 @@ export function BottomSheet({
   };
 
   return (
-    <Modal
+    <Container
       visible={isVisible}
       transparent
       animationType="fade"
@@ -79,7 +90,7 @@ export function BottomSheet({
           </SheetPanel>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </Container>
   );
 }
 

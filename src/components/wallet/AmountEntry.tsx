@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { formatAmount } from '@skaftin/domain/money';
-import { spacing } from '@/constants/theme';
+import { spacing, textStyles } from '@/constants/theme';
 import type { useAmountInput } from '@/src/hooks/useAmountInput';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Chip } from '../ui/Chip';
-import { FieldMessage } from '../ui/FieldMessage';
 import { Keypad } from '../ui/Keypad';
+import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 interface AmountEntryProps {
   input: ReturnType<typeof useAmountInput>;
@@ -18,11 +19,12 @@ interface AmountEntryProps {
 
 /** The body of every screen that asks for an amount. */
 export function AmountEntry({ input, shortcut, errorMessage, hint, isDisabled }: AmountEntryProps) {
+  useAnnouncement(errorMessage);
+
   return (
     <>
       <View style={styles.amount}>
         <AmountDisplay text={input.text} isInvalid={Boolean(errorMessage)} />
-        <FieldMessage errorMessage={errorMessage} hint={hint} />
         {shortcut && shortcut.amountCents > 0 && (
           <Chip
             label={`${shortcut.label} · ${formatAmount(shortcut.amountCents)}`}
@@ -30,6 +32,15 @@ export function AmountEntry({ input, shortcut, errorMessage, hint, isDisabled }:
             onPress={() => input.setAmountCents(shortcut.amountCents)}
           />
         )}
+        <Text
+          role={errorMessage ? 'alert' : undefined}
+          variant={errorMessage ? 'label' : 'caption'}
+          color={errorMessage ? 'error' : 'textSecondary'}
+          align="center"
+          style={styles.message}
+        >
+          {errorMessage || hint}
+        </Text>
       </View>
       <Keypad onKeyPress={input.pressKey} isDisabled={isDisabled} />
     </>
@@ -38,4 +49,6 @@ export function AmountEntry({ input, shortcut, errorMessage, hint, isDisabled }:
 
 const styles = StyleSheet.create({
   amount: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  // Reserves a line, so that the amount stays still when an error appears.
+  message: { minHeight: textStyles.label.lineHeight },
 });

@@ -1,0 +1,97 @@
+import type { Payment } from '@skaftin/domain/payments';
+import { ChargeRequest } from '@/src/components/payments/ChargeRequest';
+import { PaymentFailureBanner } from '@/src/components/payments/PaymentFailureBanner';
+import { TopmostModal } from '@/src/components/payments/TopmostModal';
+import { UnknownOutcome } from '@/src/components/payments/UnknownOutcome';
+import { BottomSheet } from '@/src/components/ui/BottomSheet';
+import { Button } from '@/src/components/ui/Button';
+import { useChargeApproval } from '@/src/hooks/payments/useChargeApproval';
+import { StudentOutcome } from './student-outcome';
+
+interface ApproveChargeSheetProps {
+  initialCharge: Payment;
+  onClose: () => void;
+}
+
+export function ApproveChargeSheet({ initialCharge, onClose }: ApproveChargeSheetProps) {
+  const approval = useChargeApproval(initialCharge);
+  const { charge, balanceCents, isApproving, isDeclining, errorMessage } = approval;
+
+  function handleClose() {
+    approval.discardSavedCharge();
+    onClose();
+  }
+
+  const sheetProps = {
+    isVisible: true,
+    Container: TopmostModal,
+    onClose: handleClose,
+    testID: 'charge-sheet',
+  };
+  const failureBanner = (
+    <PaymentFailureBanner
+      errorMessage={errorMessage}
+      authenticationResult={approval.authenticationResult}
+    />
+  );
+
+  if (charge.status !== 'pending') {
+    // Closing would put the next charge under a device prompt that is still open for this one.
+    const { isAuthenticating } = approval;
+    return (
+      <BottomSheet
+        {...sheetProps}
+        isDismissible={!isAuthenticating}
+        footer={<Button label="Done" isDisabled={isAuthenticating} onPress={handleClose} />}
+      >
+        <StudentOutcome payment={charge} balanceCents={balanceCents} />
+      </BottomSheet>
+    );
+  }
+
+  if (approval.isApprovalSent && !isApproving) {
+    return (
+      <BottomSheet
+        {...sheetProps}
+        footer={
+          <>
+            {failureBanner}
+            <Button label="Retry" icon="refresh" onPress={approval.approveCharge} />
+            <Button label="Close" variant="secondary" onPress={handleClose} />
+          </>
+        }
+      >
+        <UnknownOutcome amountCents={charge.amountCents} shopName={charge.shopName} />
+      </BottomSheet>
+    );
+  }
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      // A student who cannot answer, being offline, still needs to reach their entry code.
+      isDismissible={errorMessage !== null}
+      footer={
+        <>
+          {failureBanner}
+          <Button
+            label="Approve"
+            icon="finger-print"
+            isLoading={isApproving}
+            isDisabled={isDeclining}
+            onPress={approval.approveCharge}
+          />
+          <Button
+            label="Decline"
+            variant="secondary"
+            isLoading={isDeclining}
+            isDisabled={isApproving}
+            onPress={approval.declineCharge}
+          />
+        </>
+      }
+    >
+      <ChargeRequest charge={charge} balanceCents={balanceCents} />
+    </BottomSheet>
+  );
+}

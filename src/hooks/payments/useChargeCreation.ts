@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import type { Payment } from '@skaftin/domain/payments';
+import type { StudentIdentifier } from '@skaftin/domain/studentIdentifier';
+import { useServices } from '@/src/contexts/ServicesContext';
+import { useCallableMutation } from '../data/useCallableMutation';
+
+export function useChargeCreation(amountCents: number, onCreated: (charge: Payment) => void) {
+  const { haptics } = useServices();
+  const { run, isRunning, errorMessage, refusal, clearError } = useCallableMutation('createCharge');
+  const [lastStudent, setLastStudent] = useState<StudentIdentifier | null>(null);
+
+  async function chargeStudent(student: StudentIdentifier) {
+    setLastStudent(student);
+    const result = await run({ amountCents, student });
+    haptics.playHaptic(result.isSuccess ? 'selection' : 'error');
+    if (result.isSuccess) onCreated(result.value.payment);
+  }
+
+  return {
+    chargeStudent,
+    isRunning,
+    errorMessage,
+    clearError,
+    isAlreadyPending: refusal?.code === 'charge_already_pending',
+    /** Resends an unanswered request under its key, even after the entry code has changed. */
+    retry: lastStudent && !refusal ? () => chargeStudent(lastStudent) : undefined,
+  };
+}
