@@ -22,6 +22,7 @@ export async function startExpoServer({ host, port, isInteractive }: ExpoServerO
   const expo = execa('expo', ['start', '--go', '--host', host, '--port', String(port)], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: {
+      ...process.env,
       // Expo's --offline flag would force LAN mode.
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',

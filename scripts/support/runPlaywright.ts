@@ -47,7 +47,7 @@ export async function runPlaywright(project: 'flows' | 'screenshots'): Promise<v
   const options = ['--config=test/browser', `--project=${project}`, `--output=${outputDirectory}`];
   const playwright = await execa('playwright', ['test', ...options, ...process.argv.slice(2)], {
     cwd: ROOT_DIRECTORY,
-    env: { ...environment, APP_URL: appUrl, CHROMIUM_PATH: chromiumPath },
+    env: { ...process.env, ...environment, APP_URL: appUrl, CHROMIUM_PATH: chromiumPath },
     preferLocal: true,
     stdio: 'inherit',
     reject: false,

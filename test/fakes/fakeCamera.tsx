@@ -64,6 +64,7 @@ export function createFakeCamera() {
     scan,
     repeatScan,
     removeCode,
+    failCamera: () => previews.forEach((preview) => preview.current.onError()),
     isCameraMounted: () => previews.size > 0,
     isTorchOn: () => [...previews].some((preview) => preview.current.isTorchOn),
     getCodeKind: () => [...previews][0]?.current.codeKind ?? null,

@@ -33,7 +33,7 @@ const CONTENT_BY_STATUS: Record<NoAccessStatus, MessageContent> = {
   },
   blocked: {
     title: 'Camera access is off',
-    advice: 'Allow it in Settings, then come back.',
+    advice: 'You can allow it in Settings.',
     actionLabel: 'Open Settings',
     tone: 'warning',
   },
