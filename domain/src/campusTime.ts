@@ -47,6 +47,10 @@ export function getFirstDate(month: CampusMonth): CampusDate {
   return `${month}-01`;
 }
 
+export function getMonthStart(month: CampusMonth, timezone: string): EpochMs {
+  return getTimestamp({ date: getFirstDate(month), time: '00:00' }, timezone);
+}
+
 export function getLastDate(month: CampusMonth): CampusDate {
   return addDays(getFirstDate(addMonths(month, 1)), -1);
 }

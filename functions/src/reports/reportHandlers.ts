@@ -1,1 +1,10 @@
-export const reportHandlers = {};
+import { getCampusOverview } from './getCampusOverview';
+import { getReconciliation } from './getReconciliation';
+import { exportMonthlyReport, getMonthlyReport } from './monthlyReport';
+
+export const reportHandlers = {
+  getCampusOverview,
+  getReconciliation,
+  getMonthlyReport,
+  exportMonthlyReport,
+};

@@ -1,3 +1,9 @@
 import type { ScheduledJob } from '../calls/scheduledJob';
+import { expireBalances } from '../ledger/expiry';
+import { reconcileWallets } from '../ledger/reconciliation';
 
-export const reportJobs = {} satisfies Record<string, ScheduledJob>;
+export const reportJobs = {
+  // Hourly, so that an interrupted run resumes before breakfast. A completed month costs two reads.
+  expireBalances: { schedule: '1 * * * *', run: expireBalances },
+  reconcileWallets: { schedule: '0 2 * * *', run: reconcileWallets },
+} satisfies Record<string, ScheduledJob>;

@@ -1,0 +1,112 @@
+import {
+  addMonths,
+  getCampusDateTime,
+  getMonth,
+  getMonthStart,
+  type CampusMonth,
+  type EpochMs,
+} from '@skaftin/domain/campusTime';
+import type { LedgerEntry } from '@skaftin/domain/ledger';
+import { sumBy } from '@skaftin/domain/reports';
+import { forEachPage } from '../accounts/forEachPage';
+import { getCollection } from '../database/database';
+import { mapConcurrently } from '../database/mapConcurrently';
+import { readDocuments, readQuery } from '../database/readDocuments';
+import type { Dependencies } from '../dependencies';
+import { getWalletCollection } from './ledgerCollections';
+import { getWalletReference, queryLedgerEntries, requireWallet } from './ledgerReads';
+import { debitWallet } from './posting';
+
+/** Firestore's limit on the values of an `in` filter. */
+const WALLETS_PER_TRANSACTION = 30;
+const TRANSACTION_CONCURRENCY = 4;
+
+interface MonthEnd {
+  month: CampusMonth;
+  endsAt: EpochMs;
+}
+
+/** Stored under the month once every wallet has been processed. */
+interface ExpiryRun {
+  completedAt: EpochMs;
+}
+
+/** Debits what students still hold from before the current month. */
+export async function expireBalances(dependencies: Dependencies): Promise<void> {
+  const { db, clock } = dependencies;
+  const monthEnd = await findApplicableMonthEnd(dependencies);
+  if (!monthEnd) return;
+  const runReference = getCollection<ExpiryRun>(db.firestore, 'expiryRuns').doc(monthEnd.month);
+  if ((await runReference.get()).exists) return;
+
+  await forEachPage(getWalletCollection(db).where('ownerRole', '==', 'student'), (wallets) => {
+    const walletIds = wallets
+      .filter((wallet) => wallet.data().balanceCents > 0)
+      .map(({ id }) => id);
+    return mapConcurrently(splitIntoBatches(walletIds), TRANSACTION_CONCURRENCY, (batch) =>
+      expireWallets(dependencies, batch, monthEnd),
+    );
+  });
+  await runReference.set({ completedAt: clock.getNow() });
+}
+
+/** Returns the latest month end, unless the policy is off or was enabled after it. */
+async function findApplicableMonthEnd({ db, clock }: Dependencies): Promise<MonthEnd | null> {
+  const settings = (await db.settings.get()).data();
+  if (!settings || settings.monthEndExpiryEnabledAt === null) return null;
+  const currentMonth = getMonth(getCampusDateTime(clock.getNow(), settings.timezone).date);
+  const endsAt = getMonthStart(currentMonth, settings.timezone);
+  return settings.monthEndExpiryEnabledAt < endsAt
+    ? { month: addMonths(currentMonth, -1), endsAt }
+    : null;
+}
+
+function expireWallets(
+  { db, clock }: Dependencies,
+  walletIds: string[],
+  { month, endsAt }: MonthEnd,
+): Promise<void> {
+  const references = Object.fromEntries(walletIds.map((id) => [id, getWalletReference(db, id)]));
+  const laterEntryQuery = queryLedgerEntries(db)
+    .where('walletId', 'in', walletIds)
+    .where('createdAt', '>=', endsAt)
+    .orderBy('createdAt', 'desc');
+
+  return db.firestore.runTransaction(async (transaction) => {
+    const wallets = await readDocuments({ db, transaction }, references);
+    // Every posting also writes its wallet, so the wallet locks cover this query's results.
+    const laterEntries = await readQuery(laterEntryQuery);
+    const context = { db, transaction, now: clock.getNow() };
+
+    for (const wallet of Object.values(wallets).map(requireWallet)) {
+      const entries = laterEntries.filter(({ walletId }) => walletId === wallet.ownerId);
+      if (entries.some(({ kind, refId }) => kind === 'expiry' && refId === month)) continue;
+      const amountCents = wallet.balanceCents - getNewFundsCents(entries);
+      if (amountCents > 0)
+        debitWallet(context, wallet, { kind: 'expiry', amountCents, refId: month });
+    }
+  });
+}
+
+/**
+ * Returns what `entries` added to a wallet. Their payments are not deducted, so spending counts
+ * against the older funds first, and a refund of one of those payments adds nothing.
+ */
+function getNewFundsCents(entries: LedgerEntry[]): number {
+  const paymentIds = entries.filter(({ kind }) => kind === 'payment').map(({ refId }) => refId);
+  const fundingEntries = entries.filter(
+    ({ kind, refId }) =>
+      kind === 'voucher_credit' ||
+      kind === 'voucher_cancel' ||
+      (kind === 'refund' && !paymentIds.includes(refId)),
+  );
+  return sumBy(fundingEntries, (entry) => entry.amountCents);
+}
+
+function splitIntoBatches(walletIds: string[]): string[][] {
+  const batches = [];
+  for (let index = 0; index < walletIds.length; index += WALLETS_PER_TRANSACTION) {
+    batches.push(walletIds.slice(index, index + WALLETS_PER_TRANSACTION));
+  }
+  return batches;
+}

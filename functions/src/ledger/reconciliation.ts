@@ -1,0 +1,115 @@
+import { getCampusDateTime } from '@skaftin/domain/campusTime';
+import type { LedgerEntry, Wallet } from '@skaftin/domain/ledger';
+import { sumBy, type ComparedWallet, type Reconciliation } from '@skaftin/domain/reports';
+import { AggregateField, type Query, type Transaction } from 'firebase-admin/firestore';
+import { getCollection, type Database } from '../database/database';
+import { mapConcurrently } from '../database/mapConcurrently';
+import { readSumCents } from '../database/readSum';
+import type { Dependencies } from '../dependencies';
+import { queryLedgerEntries, queryWallets } from './ledgerReads';
+
+export const WALLET_PAGE_SIZE = 500;
+/** Above this mean, one aggregation per wallet is faster than reading the page's entries. */
+export const MAX_ENTRIES_READ_PER_WALLET = 10;
+const AGGREGATION_CONCURRENCY = 50;
+const MAX_STORED_MISMATCH_COUNT = 50;
+
+interface ComparedPage {
+  wallets: ComparedWallet[];
+  orphanedCents: number;
+  nextCursor: string | null;
+}
+
+/** Holds one result per campus date. */
+export function getReconciliationCollection(db: Database) {
+  return getCollection<Reconciliation>(db.firestore, 'reconciliations');
+}
+
+/** Compares each balance with the sum of its ledger entries. It stores the result and repairs nothing. */
+export async function reconcileWallets({ db, clock }: Dependencies): Promise<void> {
+  const settings = (await db.settings.get()).data();
+  if (!settings) return;
+
+  const checkedAt = clock.getNow();
+  const result: Reconciliation = {
+    checkedAt,
+    walletCount: 0,
+    mismatchCount: 0,
+    mismatches: [],
+    orphanedCents: 0,
+  };
+  let cursor: string | null = '';
+  while (cursor !== null) {
+    const page = await comparePage(db, cursor);
+    const mismatches = page.wallets.filter((wallet) => wallet.balanceCents !== wallet.ledgerCents);
+    result.walletCount += page.wallets.length;
+    result.mismatchCount += mismatches.length;
+    result.mismatches = [...result.mismatches, ...mismatches].slice(0, MAX_STORED_MISMATCH_COUNT);
+    result.orphanedCents += page.orphanedCents;
+    cursor = page.nextCursor;
+  }
+
+  const { date } = getCampusDateTime(checkedAt, settings.timezone);
+  await getReconciliationCollection(db).doc(date).set(result);
+}
+
+/** A read-only transaction sees wallets and entries at one instant, and delays no payment. */
+function comparePage(db: Database, cursor: string): Promise<ComparedPage> {
+  return db.firestore.runTransaction(
+    async (transaction) => {
+      const snapshot = await transaction.get(
+        queryWallets(db).orderBy('ownerId').startAfter(cursor).limit(WALLET_PAGE_SIZE),
+      );
+      const storedWallets = snapshot.docs.map((document) => document.data());
+      const nextCursor = storedWallets[WALLET_PAGE_SIZE - 1]?.ownerId ?? null;
+
+      // Consecutive ranges cover every wallet id, including those without a wallet document.
+      const remainingEntries = queryLedgerEntries(db).where('walletId', '>', cursor);
+      const entries = nextCursor
+        ? remainingEntries.where('walletId', '<=', nextCursor)
+        : remainingEntries;
+      const totals = await transaction.get(
+        entries.aggregate({
+          entryCount: AggregateField.count(),
+          sumCents: AggregateField.sum('amountCents'),
+        }),
+      );
+      const { entryCount, sumCents } = totals.data();
+
+      const wallets =
+        entryCount <= storedWallets.length * MAX_ENTRIES_READ_PER_WALLET
+          ? await sumByReading(transaction, entries, storedWallets)
+          : await sumByAggregation(transaction, queryLedgerEntries(db), storedWallets);
+      const orphanedCents = sumCents - sumBy(wallets, (wallet) => wallet.ledgerCents);
+      return { wallets, orphanedCents, nextCursor };
+    },
+    { readOnly: true },
+  );
+}
+
+async function sumByReading(
+  transaction: Transaction,
+  entries: Query<LedgerEntry>,
+  wallets: Wallet[],
+): Promise<ComparedWallet[]> {
+  const sumByWalletId = new Map<string, number>();
+  for (const document of (await transaction.get(entries)).docs) {
+    const { walletId, amountCents } = document.data();
+    sumByWalletId.set(walletId, (sumByWalletId.get(walletId) ?? 0) + amountCents);
+  }
+  return wallets.map((wallet) => ({
+    ...wallet,
+    ledgerCents: sumByWalletId.get(wallet.ownerId) ?? 0,
+  }));
+}
+
+function sumByAggregation(
+  transaction: Transaction,
+  entries: Query<LedgerEntry>,
+  wallets: Wallet[],
+): Promise<ComparedWallet[]> {
+  return mapConcurrently(wallets, AGGREGATION_CONCURRENCY, async (wallet) => ({
+    ...wallet,
+    ledgerCents: await readSumCents(transaction, entries.where('walletId', '==', wallet.ownerId)),
+  }));
+}

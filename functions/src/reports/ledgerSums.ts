@@ -1,0 +1,52 @@
+import { DAY_MS, type EpochMs } from '@skaftin/domain/campusTime';
+import type { LedgerEntryKind } from '@skaftin/domain/ledger';
+import { sumBy } from '@skaftin/domain/reports';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Database } from '../database/database';
+import { mapConcurrently } from '../database/mapConcurrently';
+import { readSumCents } from '../database/readSum';
+import { queryLedgerEntries } from '../ledger/ledgerReads';
+
+/** Firestore ends an aggregation after 60 s, so a long period is summed in parallel intervals. */
+const INTERVAL_MS = 8 * DAY_MS;
+const AGGREGATION_CONCURRENCY = 32;
+
+/** Includes `startsAt` and excludes `endsAt`. */
+export interface Period {
+  startsAt: EpochMs;
+  endsAt: EpochMs;
+}
+
+/** Returns a function that sums the entries of a period in `transaction`, by default of every kind. */
+export async function createLedgerAggregator(db: Database, transaction: Transaction) {
+  const entries = queryLedgerEntries(db);
+  const [oldest, newest] = await Promise.all([
+    transaction.get(entries.orderBy('createdAt').limit(1)),
+    transaction.get(entries.orderBy('createdAt', 'desc').limit(1)),
+  ]);
+  const oldestCreatedAt = oldest.docs[0]?.data().createdAt ?? 0;
+  const newestCreatedAt = newest.docs[0]?.data().createdAt ?? 0;
+
+  return async function sumEntries(period: Period, kinds?: LedgerEntryKind[]): Promise<number> {
+    const query = kinds ? entries.where('kind', 'in', kinds) : entries;
+    const intervals = splitPeriod({
+      startsAt: Math.max(period.startsAt, oldestCreatedAt),
+      endsAt: Math.min(period.endsAt, newestCreatedAt + 1),
+    });
+    const sums = await mapConcurrently(intervals, AGGREGATION_CONCURRENCY, ({ startsAt, endsAt }) =>
+      readSumCents(
+        transaction,
+        query.where('createdAt', '>=', startsAt).where('createdAt', '<', endsAt),
+      ),
+    );
+    return sumBy(sums, (sumCents) => sumCents);
+  };
+}
+
+function splitPeriod(period: Period): Period[] {
+  const intervals = [];
+  for (let startsAt = period.startsAt; startsAt < period.endsAt; startsAt += INTERVAL_MS) {
+    intervals.push({ startsAt, endsAt: Math.min(startsAt + INTERVAL_MS, period.endsAt) });
+  }
+  return intervals;
+}

@@ -1,0 +1,42 @@
+import { addMonths, getMonth, getMonthStart, type CampusMonth } from '@skaftin/domain/campusTime';
+import { RefusalError } from '@skaftin/domain/refusals';
+import type { MonthlyReport } from '@skaftin/domain/reports';
+import type { Call } from '../calls/call';
+import { defineQuery } from '../calls/defineQuery';
+import { formatCsv } from '../formatCsv';
+import { readMerchantRevenue, readResidenceAdmissions } from './dailyTotals';
+import { readFundsSummary } from './fundsSummary';
+import { createReportRows } from './reportRows';
+
+export const getMonthlyReport = defineQuery({
+  name: 'getMonthlyReport',
+  roles: ['admin'],
+  run: readMonthlyReport,
+});
+
+export const exportMonthlyReport = defineQuery({
+  name: 'exportMonthlyReport',
+  roles: ['admin'],
+  async run(call) {
+    const report = await readMonthlyReport(call);
+    const csv = await formatCsv(createReportRows(report, call.dateTime));
+    return { fileName: `skaftin-report-${report.month}.csv`, csv };
+  },
+});
+
+async function readMonthlyReport(call: Call<{ month: CampusMonth }>): Promise<MonthlyReport> {
+  const { db, timezone, dateTime } = call;
+  const { month } = call.request;
+  if (month > getMonth(dateTime.date)) {
+    throw new RefusalError('invalid_request', `month ${month} has not started`, { field: 'month' });
+  }
+
+  const startsAt = getMonthStart(month, timezone);
+  const endsAt = getMonthStart(addMonths(month, 1), timezone);
+  const [funds, residences, merchants] = await Promise.all([
+    readFundsSummary(db, { startsAt, endsAt }),
+    readResidenceAdmissions(db, month),
+    readMerchantRevenue(db, month),
+  ]);
+  return { month, funds, residences, merchants };
+}
