@@ -14,3 +14,9 @@ export interface AuditEvent {
   studentNumber?: string;
   createdAt: EpochMs;
 }
+
+/** An event with current names. A name is `null` once its account has been deleted. */
+export interface AuditLogEntry extends AuditEvent {
+  adminName: string | null;
+  subjectName: string | null;
+}

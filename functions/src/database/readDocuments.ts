@@ -1,4 +1,9 @@
-import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+} from 'firebase-admin/firestore';
 import type { TransactionContext } from './transactionContext';
 
 /** A document reference without its write methods. */
@@ -34,4 +39,20 @@ export async function readDocuments<Batch extends References, Extra extends Refe
 export async function readQuery<Data>(query: Query<Data>): Promise<Data[]> {
   const snapshot = await query.get();
   return snapshot.docs.map((document) => document.data());
+}
+
+/** Reads `references` in one round trip and omits the missing documents. */
+export async function readExistingDocuments<Data extends DocumentData>(
+  { db, transaction }: Reader,
+  references: DocumentReference<Data, Data>[],
+): Promise<Data[]> {
+  if (references.length === 0) return [];
+  const referenceByPath = Object.fromEntries(
+    references.map((reference) => [reference.path, reference]),
+  );
+  const documents: Record<string, Data | null> = await readDocuments(
+    { db, transaction },
+    referenceByPath,
+  );
+  return Object.values(documents).filter((document) => document !== null);
 }

@@ -1,1 +1,4 @@
-export const rosterHandlers = {};
+import { applyRosterImport } from './applyRosterImport';
+import { previewRosterImport } from './previewRosterImport';
+
+export const rosterHandlers = { previewRosterImport, applyRosterImport };

@@ -1,13 +1,23 @@
 import type { RosterRow } from '@skaftin/domain/roster';
 import { createSearchTerms } from '@skaftin/domain/searchTerms';
+import { getCollection, type Database } from '../database/database';
 import type { TransactionContext } from '../database/transactionContext';
 import { getCardReference } from '../students/cardLookup';
 
-/** Writes `row` and its copies: the card and, once linked, the student's profile. */
+export type RosterEmail = Pick<RosterRow, 'email' | 'studentNumber'>;
+
+/** The index document that keeps `email` unique and finds its row without a query. */
+export function getRosterEmailReference(db: Database, email: string) {
+  const rosterEmails = getCollection<RosterEmail>(db.firestore, 'rosterEmails');
+  return rosterEmails.doc(`email_${encodeURIComponent(email)}`);
+}
+
+/** Writes `row` and its copies: the email index, the card and, once linked, the student's profile. */
 export function writeRosterRow({ db, transaction }: TransactionContext, row: RosterRow): void {
   const { studentNumber, fullName, email, residenceId, diningPlanId, cardCode, userId } = row;
   const searchTerms = createSearchTerms([fullName, studentNumber, email]);
   transaction.set(db.roster.doc(studentNumber), { ...row, searchTerms });
+  transaction.set(getRosterEmailReference(db, email), { email, studentNumber });
   if (cardCode !== null) {
     const card = { cardCode, studentNumber, userId, isRevoked: false };
     transaction.set(getCardReference(db, cardCode), card);
@@ -22,4 +32,18 @@ export function writeRosterRow({ db, transaction }: TransactionContext, row: Ros
 export function linkRosterRow(context: TransactionContext, row: RosterRow, userId: string): void {
   writeRosterRow(context, { ...row, userId });
   context.transaction.update(context.db.users.doc(userId), { studentNumber: row.studentNumber });
+}
+
+/** Frees the email and revokes the card that `stored` has and `row` no longer has. */
+export function releaseReplacedValues(
+  { db, transaction }: TransactionContext,
+  stored: RosterRow,
+  row: RosterRow,
+): void {
+  const { studentNumber, email, cardCode } = stored;
+  if (email !== row.email) transaction.delete(getRosterEmailReference(db, email));
+  if (cardCode !== null && cardCode !== row.cardCode) {
+    const revokedCard = { cardCode, studentNumber, userId: null, isRevoked: true };
+    transaction.set(getCardReference(db, cardCode), revokedCard);
+  }
 }
