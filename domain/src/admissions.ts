@@ -29,6 +29,19 @@ export interface AdmissionCounts extends Partial<Record<Meal, number>> {
   date: CampusDate;
 }
 
+/** The text of an entry code or student card, or a typed student number. */
+export interface AdmissionScan {
+  method: IdentificationMethod;
+  text: string;
+}
+
+export interface AdmissionAttempt {
+  /** Equal for two attempts that would record the same admission. */
+  fingerprint: string;
+  idempotencyKey: string;
+  scan: AdmissionScan;
+}
+
 export interface AdmissionConditions {
   dateTime: CampusDateTime;
   settings: Settings;

@@ -1,5 +1,5 @@
 import type { StudentProfile, User } from '@skaftin/domain/accounts';
-import type { Admission } from '@skaftin/domain/admissions';
+import type { Admission, AdmissionAttempt } from '@skaftin/domain/admissions';
 import type { DiningPlan, MealWindow, Residence, Settings } from '@skaftin/domain/campus';
 import type { EpochMs } from '@skaftin/domain/campusTime';
 import type { HistoryEntry, Wallet } from '@skaftin/domain/ledger';
@@ -32,6 +32,7 @@ export interface SavedValues {
   qrToken: QrToken;
 
   selectedResidenceId: string;
+  unansweredAdmissions: AdmissionAttempt[];
 
   dailyRevenue: DailyRevenue | null;
   recentPayments: Payment[];
