@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { MEALS, type Meal } from '@skaftin/domain/campus';
+import { formatCount } from '@skaftin/domain/money';
+import { MEAL_LABELS } from '../meals/mealLabels';
+import { GradientCard } from '../ui/GradientCard';
+
+interface AdmissionCountsCardProps {
+  counts: Record<Meal, number> | undefined;
+  /** Why `counts` is missing. With `null`, they are still loading. */
+  missingReason: string | null;
+  children: ReactNode;
+}
+
+export function AdmissionCountsCard({ counts, missingReason, children }: AdmissionCountsCardProps) {
+  const placeholder = missingReason ? { value: '–', caption: missingReason } : { value: undefined };
+  return (
+    <GradientCard
+      testID="admission-counts"
+      label="Admitted today"
+      {...(counts ? formatCounts(counts) : placeholder)}
+    >
+      {children}
+    </GradientCard>
+  );
+}
+
+function formatCounts(counts: Record<Meal, number>) {
+  return {
+    value: formatCount(MEALS.reduce((total, meal) => total + counts[meal], 0)),
+    caption: MEALS.map((meal) => `${MEAL_LABELS[meal]} ${formatCount(counts[meal])}`).join(' · '),
+  };
+}
