@@ -1,3 +1,5 @@
+import { useAccountLifecycle } from '@/src/hooks/accounts/useAccountLifecycle';
+import { useVerifiedToken } from '@/src/hooks/accounts/useVerifiedToken';
 import { useUserSubscription } from '@/src/hooks/session/useUser';
 import { AwaitingActivationScreen } from '../account/awaiting-activation-screen';
 import { FinishRegistrationScreen } from '../account/finish-registration-screen';
@@ -10,9 +12,11 @@ import { RoleRouter } from './role-router';
 /** The state of the signed-in account alone decides which screens exist. */
 export function AccountRouter() {
   const { data: user, errorMessage, retry } = useUserSubscription();
+  const { isUnregistered } = useAccountLifecycle(user);
+  useVerifiedToken(user?.emailVerified ?? false);
 
-  if (user === undefined) return <StartupScreen errorMessage={errorMessage} onRetry={retry} />;
-  if (user === null) return <FinishRegistrationScreen />;
+  if (isUnregistered) return <FinishRegistrationScreen />;
+  if (!user) return <StartupScreen errorMessage={errorMessage} onRetry={retry} />;
   if (!user.emailVerified) return <VerifyEmailScreen />;
 
   switch (user.status) {

@@ -11,6 +11,8 @@ import type { BankAccount, Withdrawal } from '@skaftin/domain/withdrawals';
 /** The values that survive a restart, so that the app renders without waiting for the network. */
 export interface SavedValues {
   user: User | null;
+  /** When another verification email may be sent, on the device's clock. */
+  verificationResendAt: EpochMs;
   /** Server time minus device time. */
   clockOffsetMs: number;
   settings: Settings | null;

@@ -6,12 +6,19 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Services } from '@/src/services/services';
+import { accountSlice } from './accountSlice';
 import { callableApi } from './callableApi';
 import { connectionSlice } from './connectionSlice';
 import { paymentRecoverySlice } from './paymentRecoverySlice';
 import { sessionSlice } from './sessionSlice';
 
-const rootReducer = combineSlices(sessionSlice, connectionSlice, paymentRecoverySlice, callableApi);
+const rootReducer = combineSlices(
+  sessionSlice,
+  accountSlice,
+  connectionSlice,
+  paymentRecoverySlice,
+  callableApi,
+);
 
 export function createStore(services: Services) {
   return configureStore({

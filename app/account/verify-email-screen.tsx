@@ -1,0 +1,61 @@
+import { FormActions } from '@/src/components/accounts/FormActions';
+import { ResendButton } from '@/src/components/accounts/ResendButton';
+import { Banner } from '@/src/components/ui/Banner';
+import { ListGroup } from '@/src/components/ui/ListGroup';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { ResultView } from '@/src/components/ui/ResultView';
+import { Screen } from '@/src/components/ui/Screen';
+import { useEmailVerification } from '@/src/hooks/accounts/useEmailVerification';
+import { useUser } from '@/src/hooks/session/useUser';
+import { RestartPrompt } from './restart-prompt';
+import { SignOutHeader } from './sign-out-header';
+
+const UNVERIFIED_MESSAGE = 'Not verified yet. Open the link in the email first.';
+
+export function VerifyEmailScreen() {
+  const { email } = useUser();
+  const { check, send, resendAt } = useEmailVerification();
+  const isUnverified = check.refusal?.code === 'email_unverified';
+
+  function handleCheck() {
+    send.clearError();
+    check.run();
+  }
+
+  function getDeliveryText(): string {
+    if (send.isRunning) return 'Sending your link…';
+    return resendAt === null || send.errorMessage ? 'Link not sent' : 'Link sent. Check spam too.';
+  }
+
+  return (
+    <Screen
+      header={<SignOutHeader />}
+      footer={
+        <>
+          {send.errorMessage ? (
+            <Banner tone="error" title="We couldn't send the email" message={send.errorMessage} />
+          ) : null}
+          <FormActions
+            submitLabel="I've verified"
+            isLoading={check.isRunning}
+            errorMessage={isUnverified ? UNVERIFIED_MESSAGE : check.errorMessage}
+            onSubmit={handleCheck}
+          />
+          <ResendButton resendAt={resendAt} isLoading={send.isRunning} onPress={send.run} />
+        </>
+      }
+    >
+      <ResultView
+        status="pending"
+        icon="mail-unread-outline"
+        title="Verify your email"
+        message="Open the link in our email, then come back here."
+      >
+        <ListGroup>
+          <ListRow icon="mail-outline" title={email} caption={getDeliveryText()} />
+        </ListGroup>
+        <RestartPrompt question="Wrong email or role?" />
+      </ResultView>
+    </Screen>
+  );
+}
