@@ -7,6 +7,11 @@ export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, '\u00A0');
 }
 
+/** Formats `count` with a `noun` whose plural adds an s: `1 payment`, `38 payments`. */
+export function formatQuantity(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 /** Formats `amountCents` as `R4 820.50`. `Intl` is avoided because `en-ZA` output varies by OS. */
 export function formatAmount(amountCents: number): string {
   const sign = amountCents < 0 ? '−' : '';

@@ -1,8 +1,17 @@
 import type { RefundRefusalCode } from '@skaftin/domain/callables/refunds';
+import type { Payment } from '@skaftin/domain/payments';
+import { getRefundableCents } from '@skaftin/domain/refunds';
 import type { RefusalMessages } from './refusalMessage';
 
 export const refundMessages = {
   payment_not_refundable: "That payment didn't go through, so there's nothing to refund.",
-  refund_exceeds_payment: "That's more than is left to refund on this payment.",
+  refund_exceeds_payment: "That's more than is left to refund.",
   student_deleted: "This student has deleted their account, so they can't be refunded.",
 } satisfies RefusalMessages<RefundRefusalCode>;
+
+/** Returns why no amount of `payment` can be refunded, or `null` when some can. */
+export function getRefundDisabledReason(payment: Payment): string | null {
+  if (payment.status !== 'approved') return refundMessages.payment_not_refundable;
+  if (getRefundableCents(payment) === 0) return 'This payment has been refunded in full.';
+  return payment.studentName === null ? refundMessages.student_deleted : null;
+}

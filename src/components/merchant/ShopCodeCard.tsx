@@ -1,0 +1,43 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radius, shadow, size, spacing } from '@/constants/theme';
+import { useTheme } from '@/src/hooks/useTheme';
+import { QrCode } from '../ui/QrCode';
+import { Text } from '../ui/Text';
+
+const MAX_QR_HEIGHT_RATIO = 0.42;
+
+interface ShopCodeCardProps {
+  shopName: string;
+  qrPayload: string;
+}
+
+/** White in both schemes, so that the card continues the code's quiet zone. */
+export function ShopCodeCard({ shopName, qrPayload }: ShopCodeCardProps) {
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const qrSize = Math.min(
+    width - (size.screenPadding + spacing.md) * 2,
+    Math.round(height * MAX_QR_HEIGHT_RATIO),
+  );
+
+  return (
+    <View style={[styles.card, shadow.raised, { backgroundColor: colors.qrBackground }]}>
+      <Text variant="title" color="qrForeground" align="center">
+        {shopName}
+      </Text>
+      <QrCode
+        value={qrPayload}
+        size={qrSize}
+        label={`Shop code for ${shopName}`}
+        testID="shop-code"
+      />
+      <Text variant="bodyStrong" color="onGradientFillText" align="center">
+        Scan with Skaftin to pay
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxl, borderRadius: radius.sheet },
+});

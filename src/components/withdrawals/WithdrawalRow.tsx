@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { formatBankAccount } from '@skaftin/domain/banks';
+import { formatTimestamp } from '@skaftin/domain/campusTime';
+import { formatAmount } from '@skaftin/domain/money';
+import type { Withdrawal } from '@skaftin/domain/withdrawals';
+import { size, spacing } from '@/constants/theme';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { REVERSAL_MESSAGE, WITHDRAWAL_STATUS_STYLES } from './withdrawalText';
+
+interface WithdrawalRowProps {
+  withdrawal: Withdrawal;
+  timezone: string;
+}
+
+export function WithdrawalRow({ withdrawal, timezone }: WithdrawalRowProps) {
+  const { amountCents, bankAccount, createdAt, failureReason, providerRef } = withdrawal;
+  const { label, tone, icon } = WITHDRAWAL_STATUS_STYLES[withdrawal.status];
+
+  return (
+    <View>
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={formatAmount(amountCents)}
+        caption={`${formatBankAccount(bankAccount)}\n${formatTimestamp(createdAt, timezone)}`}
+        badge={{ label, tone }}
+      />
+      {providerRef !== null && (
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          Reference {providerRef}
+        </Text>
+      )}
+      {failureReason !== null && (
+        <View accessible style={styles.note}>
+          <Text variant="label" color="error">
+            {failureReason}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {REVERSAL_MESSAGE}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    marginTop: -spacing.sm,
+    marginBottom: spacing.md,
+    marginLeft: spacing.lg + size.tile + spacing.md,
+    marginRight: spacing.lg,
+  },
+});
