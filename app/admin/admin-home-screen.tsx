@@ -1,16 +1,26 @@
-import { formatDate } from '@skaftin/domain/campusTime';
+import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { formatDate, MINUTE_MS } from '@skaftin/domain/campusTime';
+import { StaleDataBanner } from '@/src/components/connection/StaleDataBanner';
+import { ActivityCard } from '@/src/components/reports/ActivityCard';
+import { ActivitySkeleton } from '@/src/components/reports/ActivitySkeleton';
 import { HomeHeader } from '@/src/components/ui/HomeHeader';
-import { ListGroup } from '@/src/components/ui/ListGroup';
-import { ListRow } from '@/src/components/ui/ListRow';
+import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
 import { usePullToRefresh } from '@/src/hooks/data/useConnection';
+import { useReportQuery } from '@/src/hooks/reports/useReportQuery';
 import { useUser } from '@/src/hooks/session/useUser';
+import { PendingAccountsSection } from '../account/pending-accounts-section';
 import type { TabScreenProps } from '../navigation/tabs';
+import { FinanceSection } from './finance-section';
+import { SetupSection } from './setup-section';
 
 export function AdminHomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { displayName } = useUser();
   const { date } = useCampusDateTime();
+  const pollingIntervalMs = useIsFocused() ? MINUTE_MS : 0;
+  const overview = useReportQuery('getCampusOverview', {}, { pollingIntervalMs });
   const pullToRefresh = usePullToRefresh();
   const header = (
     <HomeHeader
@@ -23,13 +33,14 @@ export function AdminHomeScreen({ navigation }: TabScreenProps<'Home'>) {
 
   return (
     <Screen hasTabBar header={header} {...pullToRefresh}>
-      <ListGroup>
-        <ListRow
-          icon="cash-outline"
-          title="Payouts"
-          onPress={() => navigation.navigate('Payouts')}
-        />
-      </ListGroup>
+      {overview.staleStatus && <StaleDataBanner {...overview.staleStatus} />}
+      <View>
+        <QueryState query={overview} skeleton={<ActivitySkeleton />}>
+          {({ days, hasRoster }) => (hasRoster ? <ActivityCard days={days} /> : <SetupSection />)}
+        </QueryState>
+      </View>
+      <PendingAccountsSection />
+      <FinanceSection pollingIntervalMs={pollingIntervalMs} />
     </Screen>
   );
 }

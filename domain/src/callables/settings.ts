@@ -8,7 +8,6 @@ import {
 } from '../campus';
 import type { EpochMs } from '../campusTime';
 import { campusDateSchema, campusTimeSchema, createTextSchema, idSchema } from '../fieldSchemas';
-import { formatAmount } from '../money';
 import { createMutationSchema, type EmptyResponse } from './contract';
 
 export type SettingsRefusalCode =
@@ -26,8 +25,8 @@ const mealSchema = string().oneOf(MEALS).required();
 
 export const voucherValueCentsSchema = number()
   .integer()
-  .min(MIN_VOUCHER_VALUE_CENTS, `Enter ${formatAmount(MIN_VOUCHER_VALUE_CENTS)} or more.`)
-  .max(MAX_VOUCHER_VALUE_CENTS, `Enter ${formatAmount(MAX_VOUCHER_VALUE_CENTS)} or less.`);
+  .min(MIN_VOUCHER_VALUE_CENTS)
+  .max(MAX_VOUCHER_VALUE_CENTS);
 
 export const timeRangeSchema = object({
   start: campusTimeSchema,
