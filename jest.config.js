@@ -47,10 +47,11 @@ function createScreenProject(platform, directories) {
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
+    globalSetup: '<rootDir>/test/support/warmUpFunctions.ts',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
-      '<rootDir>/test/support/setUpConsole.ts',
       '<rootDir>/test/support/setUpScreens.ts',
+      '<rootDir>/test/support/setUpConsole.ts',
     ],
   };
 }

@@ -51,7 +51,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   const runDirectory = await realpath(await mkdtemp(path.join(os.tmpdir(), 'skaftin-emulators-')));
   await writeEmulatorConfig({ runDirectory, host, ports, functionsDirectory });
   const logFile = path.join(runDirectory, 'emulators.log');
-  const environment = { ...options.environment, ...getClientEnvironment(host, ports, logFile) };
+  const environment = { ...getSharedEnvironment(host, ports, logFile), ...options.environment };
   const { cli } = await spawnCli(runDirectory, logFile, environment);
 
   const removeExitHook = asyncExitHook(stop, { wait: STOP_TIMEOUT_MS });
@@ -81,13 +81,15 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   return { ports, environment, logFile, stop };
 }
 
-function getClientEnvironment(host: string, ports: EmulatorPorts, logFile: string) {
+function getSharedEnvironment(host: string, ports: EmulatorPorts, logFile: string) {
   const clientHost = host === '0.0.0.0' ? '127.0.0.1' : host;
   return {
     GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: `${clientHost}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${clientHost}:${ports.firestore}`,
     FUNCTIONS_EMULATOR_HOST: `${clientHost}:${ports.functions}`,
+    // The Functions emulator starts one process for each concurrent call, up to this limit.
+    FUNCTIONS_EMULATOR_PARALLEL: '4',
     EMULATOR_LOG_FILE: logFile,
     METADATA_SERVER_DETECTION: 'none',
   };
@@ -113,8 +115,6 @@ async function spawnCli(
       cwd: runDirectory,
       env: {
         ...process.env,
-        // The emulator starts one process for each concurrent call, up to this limit.
-        FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_MS / 1000),
         // Lists the functions through a file instead of a server on an arbitrary port.
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: runDirectory,

@@ -10,8 +10,6 @@ export async function startTestEmulators({ watch }: { watch: boolean }): Promise
   const emulators = await startEmulators({
     host: '127.0.0.1',
     functionsDirectory: source.directory,
-    // Leaves room for the other Jest workers while some calls wait on a Firestore lock.
-    environment: { FUNCTIONS_EMULATOR_PARALLEL: '8' },
   });
 
   async function stop(): Promise<void> {

@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { runCleanups } from './cleanup';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -14,3 +16,5 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+afterEach(runCleanups);
