@@ -29,7 +29,7 @@ export type PeopleRefusalCode =
 
 export const MAX_SEARCH_TEXT_LENGTH = 254;
 
-/** `unregistered` is a roster row without an account; `unlinked` is the reverse. */
+/** `unregistered` is a roster row without an account. `unlinked`, the reverse, needs search text. */
 const PEOPLE_FILTERS = [
   'all',
   ...ROLES,
@@ -100,12 +100,14 @@ export interface PersonSummary {
 
 export interface PersonDetails {
   summary: PersonSummary;
-  account: Pick<User, 'id' | 'email' | 'status' | 'registeredName' | 'createdAt'> | null;
+  account: Pick<User, 'id' | 'status' | 'registeredName' | 'createdAt'> | null;
   rosterRow: RosterRow | null;
+  residenceName: string | null;
+  diningPlanName: string | null;
   /** `null` for a person without a wallet. */
   balanceCents: number | null;
-  recentEntries: LedgerEntry[];
-  recentAdmissions: Admission[];
+  /** Newest first. */
+  recentActivity: (LedgerEntry | Admission)[];
 }
 
 export interface PeopleResponses {

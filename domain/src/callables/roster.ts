@@ -50,6 +50,19 @@ export const EMPTY_IMPORT_RESULT: RosterImportResult = {
   skipped: [],
 };
 
+export function addImportResults(
+  first: RosterImportResult,
+  second: RosterImportResult,
+): RosterImportResult {
+  return {
+    addedCount: first.addedCount + second.addedCount,
+    changedCount: first.changedCount + second.changedCount,
+    linkedCount: first.linkedCount + second.linkedCount,
+    removedPlanCount: first.removedPlanCount + second.removedPlanCount,
+    skipped: [...first.skipped, ...second.skipped],
+  };
+}
+
 export interface RosterResponses {
   /** `fileError` tells the admin why no row of the file can be used. */
   previewRosterImport:

@@ -23,7 +23,12 @@ export const searchPeople = defineQuery({
   name: 'searchPeople',
   roles: ['admin'],
   async run({ db, request }) {
-    const { filter, cursor } = request;
+    const { filter, cursor, searchText } = request;
+    // No index holds the unlinked accounts, so listing them all would read every student.
+    if (filter === 'unlinked' && getLongestSearchTerm(searchText) === null) {
+      return { items: [], nextCursor: null };
+    }
+
     const position = cursor === null ? null : parseCursor(cursor);
     if (filter === 'unregistered' || position?.source === 'rosterRow') {
       return searchRoster(db, request, position);

@@ -71,10 +71,17 @@ export function mergeImportedStudent(state: RosterState, student: StudentFields)
 }
 
 export function findConflict(state: RosterState, row: StudentFields): Conflict | null {
-  if (!state.residences.has(row.residenceId)) {
+  // A stored residence or plan cannot have been deleted, and `state` may not include it.
+  const stored = state.rows.get(row.studentNumber);
+  const { residenceId, diningPlanId } = row;
+  if (residenceId !== stored?.residenceId && !state.residences.has(residenceId)) {
     return { code: 'unknown_residence', field: 'residenceId' };
   }
-  if (row.diningPlanId !== null && !state.diningPlans.has(row.diningPlanId)) {
+  if (
+    diningPlanId !== null &&
+    diningPlanId !== stored?.diningPlanId &&
+    !state.diningPlans.has(diningPlanId)
+  ) {
     return { code: 'unknown_dining_plan', field: 'diningPlanId' };
   }
   const emailOwner = state.emails.get(row.email);

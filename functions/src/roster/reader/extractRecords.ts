@@ -2,6 +2,12 @@ import type { RosterColumn } from '@skaftin/domain/roster';
 import { getMissingHeadings, parseHeader, type FileColumn, type Header } from './headings';
 import { formatLocation, RosterFileError, type RowLocation, type Table } from './rosterFile';
 
+const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B\u2060\uFEFF\p{Bidi_Control}]/gu;
+/** Exports protect leading zeros as `="0712"` or `'0712`. */
+const TEXT_WRAPPER_PATTERN = /^=?"([^"]*)"$|^'(\w+)$/;
+/** `6001000417.0`. With three zeros the point could separate thousands. */
+const WHOLE_DECIMAL_PATTERN = /^(\d{1,15})[.,]00?$/;
+
 /** One row under a header, before validation. */
 export interface FileRecord {
   location: RowLocation;
@@ -24,14 +30,14 @@ export function* extractRecords({ sheetName, rows }: Table): Generator<FileRecor
   }
 }
 
-/** Also removes the `'0712` and `="0712"` wrappers with which exports protect leading zeros. */
 function cleanCell(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^=?"([^"]*)"$|^'(\w+)$/, '$1$2');
+    .replace(TEXT_WRAPPER_PATTERN, '$1$2')
+    .replace(WHOLE_DECIMAL_PATTERN, '$1');
 }
 
 function requireColumns(header: Header, location: RowLocation): Header {

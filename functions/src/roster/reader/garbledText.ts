@@ -12,6 +12,8 @@ const WRONG_CODE_PAGE_PATTERNS = [
   /[^ -~àáâãäåæçèéêëíîïñóôõöøúûüßšž’–]/iu,
   // A capital inside a word: "AndrŽ", "OÕNeill".
   /[a-z][À-ÞŠŽ]|[A-Z][À-ÞŠŽ][A-Z]?[a-z]/,
+  // A Mac Roman letter that became punctuation: "Mar’a".
+  /[a-z]’(?!s\b)[a-z]|[a-z]–[a-z]/,
   // A Central European consonant that became a vowel: "Dvoøák", "Petroviæ", "Kovaè".
   /[aeiou][øæ]|[øæ][aáií]|[aeo]è/,
   // Another alphabet: "Èâàí".

@@ -30,9 +30,13 @@ export function validateRecord(record: FileRecord, isCodePageWrong: boolean): Fi
   if (corruptionMessage) return { location, message: corruptionMessage };
 
   try {
-    const cardCode = values.cardCode.replace(NO_CARD_PATTERN, '');
+    const fields = {
+      ...values,
+      fullName: values.fullName.replace(/[‘’]/g, "'"),
+      cardCode: values.cardCode.replace(NO_CARD_PATTERN, ''),
+    };
     const options = { disableStackTrace: true };
-    return { location, student: fileStudentSchema.validateSync({ ...values, cardCode }, options) };
+    return { location, student: fileStudentSchema.validateSync(fields, options) };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const value = String(error.params?.originalValue ?? '');

@@ -1,0 +1,77 @@
+import type { PersonSummary } from '@skaftin/domain/callables/people';
+import { PersonDetailList } from '@/src/components/people/PersonDetailList';
+import { PersonHeader } from '@/src/components/people/PersonHeader';
+import { PersonSkeleton } from '@/src/components/people/PersonSkeleton';
+import { RecentActivity } from '@/src/components/people/RecentActivity';
+import { ReloadErrorBanner } from '@/src/components/people/ReloadErrorBanner';
+import { Banner } from '@/src/components/ui/Banner';
+import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
+import { QueryState } from '@/src/components/ui/QueryState';
+import { Screen } from '@/src/components/ui/Screen';
+import { SectionTitle } from '@/src/components/ui/SectionTitle';
+import { BalanceCard } from '@/src/components/wallet/BalanceCard';
+import { useCampus } from '@/src/hooks/campus/useCampus';
+import { useResidences } from '@/src/hooks/campus/useCampusLists';
+import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
+import { useIsOnline, usePullToRefresh } from '@/src/hooks/data/useConnection';
+import type { StackScreenProps } from '../../navigation/stack';
+import { PersonActions } from './person-actions';
+
+const LINK_NOTICES: Partial<Record<PersonSummary['status'], { message: string; label: string }>> = {
+  unregistered: {
+    message: 'Nobody has registered with this email yet. Did they use another one?',
+    label: 'Link an account',
+  },
+  unlinked: {
+    message: "This account isn't linked to the roster, so it has no dining plan.",
+    label: 'Link to the roster',
+  },
+};
+
+export function PersonScreen({ navigation, route }: StackScreenProps<'Person'>) {
+  const query = useCallableQuery('getPerson', route.params);
+  const { timezone } = useCampus().settings;
+  const residences = useResidences().data ?? [];
+  const isOnline = useIsOnline();
+
+  return (
+    <Screen {...usePullToRefresh()} header={<NavigationHeader onBack={navigation.goBack} />}>
+      <ReloadErrorBanner query={query} isOnline={isOnline} />
+      <QueryState query={query} skeleton={<PersonSkeleton />}>
+        {(person) => {
+          const { summary, rosterRow, balanceCents } = person;
+          const notice = LINK_NOTICES[summary.status];
+          const handleLink = () => navigation.navigate('LinkAccount', { person: summary });
+          const editAction = rosterRow && {
+            label: 'Edit',
+            accessibilityLabel: 'Edit student',
+            onPress: () => navigation.navigate('StudentForm', { student: rosterRow }),
+          };
+          return (
+            <>
+              <PersonHeader person={summary} />
+              {notice && (
+                <Banner
+                  message={notice.message}
+                  action={{ label: notice.label, onPress: handleLink }}
+                />
+              )}
+              {balanceCents !== null && (
+                <BalanceCard balanceCents={balanceCents} lastUpdatedText={null} />
+              )}
+              <SectionTitle title="Details" action={editAction ?? undefined} />
+              <PersonDetailList person={person} timezone={timezone} />
+              <PersonActions
+                person={person}
+                onReplaceCard={(student) => navigation.navigate('ReplaceCard', { student })}
+              />
+              {balanceCents !== null && (
+                <RecentActivity person={person} residences={residences} timezone={timezone} />
+              )}
+            </>
+          );
+        }}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
+import { RosterFileGuide } from '@/src/components/roster/RosterFileGuide';
+import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
+import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
+import { Screen } from '@/src/components/ui/Screen';
+import { useIsOnline } from '@/src/hooks/data/useConnection';
+import { useRosterFile } from '@/src/hooks/roster/useRosterFile';
+import type { StackScreenProps } from '../../navigation/stack';
+import { RosterImportFlow } from './roster-import-flow';
+
+export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImport'>) {
+  const { file, picking, templateSharing } = useRosterFile();
+  const isOnline = useIsOnline();
+  const errorMessage = picking.errorMessage ?? file?.fileError ?? templateSharing.errorMessage;
+
+  if (file?.preview) {
+    return (
+      <RosterImportFlow
+        fileName={file.name}
+        preview={file.preview}
+        onChooseFile={picking.run}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <NavigationHeader title="Import roster" onBack={navigation.goBack} />
+          {errorMessage && <Banner tone="error" title={file?.name} message={errorMessage} />}
+          {!isOnline && !errorMessage && <OfflineBanner />}
+        </>
+      }
+      footer={
+        <>
+          <Button
+            label="Choose a file"
+            icon="folder-open-outline"
+            isLoading={picking.isRunning}
+            onPress={picking.run}
+          />
+          <Button
+            label="Share the template"
+            icon="share-outline"
+            variant="secondary"
+            isLoading={templateSharing.isRunning}
+            onPress={templateSharing.run}
+          />
+        </>
+      }
+    >
+      <RosterFileGuide />
+    </Screen>
+  );
+}

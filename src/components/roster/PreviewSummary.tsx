@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import {
+  PREVIEW_CATEGORIES,
+  type PreviewCategory,
+  type RosterPreview,
+} from '@skaftin/domain/callables/roster';
+import { formatCount } from '@skaftin/domain/money';
+import { formatStudentCount } from '@skaftin/domain/roster';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { GradientCard } from '../ui/GradientCard';
+import { ListGroup } from '../ui/ListGroup';
+import { SwitchRow } from '../ui/SwitchRow';
+import { Text } from '../ui/Text';
+import { CATEGORY_STYLES } from './previewCategories';
+
+interface PreviewSummaryProps {
+  fileName: string;
+  categories: RosterPreview['categories'];
+  selectedCategory: PreviewCategory;
+  shouldRemovePlans: boolean;
+  onSelectCategory: (category: PreviewCategory) => void;
+  onChangeShouldRemovePlans: (shouldRemovePlans: boolean) => void;
+}
+
+export function PreviewSummary(props: PreviewSummaryProps) {
+  const { categories, selectedCategory } = props;
+  return (
+    <>
+      <GradientCard
+        label="Students to add or change"
+        value={formatCount(categories.new.count + categories.changed.count)}
+        caption={props.fileName}
+      />
+      {categories.absent.count > 0 && (
+        <ListGroup>
+          <SwitchRow
+            title="Remove dining plans"
+            caption={`From ${formatStudentCount(categories.absent.count)} not in this file`}
+            value={props.shouldRemovePlans}
+            onChange={props.onChangeShouldRemovePlans}
+          />
+        </ListGroup>
+      )}
+      <View>
+        <ChipRow>
+          {PREVIEW_CATEGORIES.filter((category) => categories[category].count > 0).map(
+            (category) => (
+              <Chip
+                key={category}
+                label={`${CATEGORY_STYLES[category].label} ${formatCount(categories[category].count)}`}
+                isSelected={category === selectedCategory}
+                onPress={() => props.onSelectCategory(category)}
+              />
+            ),
+          )}
+        </ChipRow>
+        <Text variant="caption" color="textSecondary">
+          {CATEGORY_STYLES[selectedCategory].description}
+        </Text>
+      </View>
+    </>
+  );
+}
