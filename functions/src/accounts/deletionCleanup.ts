@@ -1,10 +1,5 @@
 import { DAY_MS } from '@skaftin/domain/campusTime';
-import {
-  Timestamp,
-  type DocumentData,
-  type Query,
-  type UpdateData,
-} from 'firebase-admin/firestore';
+import { Timestamp, type DocumentData, type Query } from 'firebase-admin/firestore';
 import { readQuery } from '../database/readDocuments';
 import type { Dependencies } from '../dependencies';
 import { getDeletionCollection, type DeletionRecord } from './deletionRecord';
@@ -48,10 +43,7 @@ export async function resumeDeletions(dependencies: Dependencies): Promise<void>
   }
 }
 
-function updateDocuments<Data extends DocumentData>(
-  query: Query<Data, Data>,
-  fields: UpdateData<Data>,
-): Promise<void> {
+function updateDocuments(query: Query, fields: DocumentData): Promise<void> {
   return forEachPage(query, (documents) => {
     const batch = query.firestore.batch();
     for (const document of documents) batch.update(document.ref, fields);
