@@ -112,7 +112,7 @@ export function MerchantHomeScreen({ navigation }: TabScreenProps<'Home'>) {
           isVisible={isSheetOpen}
           payment={selectedPayment}
           timezone={timezone}
-          onRefund={() => handleRefund(selectedPayment.id)}
+          onRefund={handleRefund}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -31,3 +31,8 @@ export async function scanCode(phone: Phone, text: string) {
   await phone.screen.findByTestId('camera-preview', { includeHiddenElements: true });
   await act(async () => phone.device.scan(text));
 }
+
+/** Presses the keypad's keys for `amountText`, such as `49.99`. */
+export async function typeAmount(amountText: string, scope: Scope = screen) {
+  for (const key of amountText) await pressButton(key === '.' ? 'Decimal point' : key, scope);
+}
