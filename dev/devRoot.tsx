@@ -8,6 +8,8 @@ import { createServices } from '@/src/services/services';
 import { createDevDevice, type DeviceKind } from './device/devDevice';
 import { getDevEmulatorAddress, isLoopback } from './emulatorAddress';
 import { createEmulatorClients } from './emulatorClients';
+import { DevPanel } from './panel/DevPanel';
+import { createPanelCommands } from './panel/panelCommands';
 
 function getDeviceKind(hostUri: string | undefined): DeviceKind {
   if (Platform.OS === 'web') return 'browser';
@@ -21,11 +23,13 @@ export function createDevRoot() {
   const device = createDevDevice(getDeviceKind(hostUri));
   const clients = createEmulatorClients(address, device.services.storage);
   const services = createServices(clients, device.services);
+  const commands = createPanelCommands(clients, address, device);
 
   return function DevRoot() {
     return (
       <SafeAreaProvider>
         <App services={services} />
+        <DevPanel commands={commands} />
       </SafeAreaProvider>
     );
   };

@@ -20,7 +20,9 @@ function getHostname(hostUri: string | undefined): string {
 
 /** True in a simulator or a browser on this computer, and false on a phone. */
 export function isLoopback(hostUri: string | undefined): boolean {
-  return [LOOPBACK_HOST, 'localhost', '[::1]'].includes(getHostname(hostUri));
+  return [LOOPBACK_HOST, ANDROID_EMULATOR_HOST, 'localhost', '[::1]'].includes(
+    getHostname(hostUri),
+  );
 }
 
 export function getDevEmulatorAddress(

@@ -12,14 +12,21 @@ const STOP_TIMEOUT_MS = 10_000;
 interface ExpoServerOptions {
   host: 'localhost' | 'lan';
   port: number;
-  /** Gives Expo the terminal and reloads after each edit. */
+  /** Shows Expo's output and reloads after each edit. */
   isInteractive: boolean;
+  /** Further flags for `expo start`. */
+  flags?: string[];
 }
 
 /** Serves the dev entry, and resolves once Metro answers. It also stops on SIGINT and SIGTERM. */
-export async function startExpoServer({ host, port, isInteractive }: ExpoServerOptions) {
+export async function startExpoServer({
+  host,
+  port,
+  isInteractive,
+  flags = [],
+}: ExpoServerOptions) {
   const url = `http://localhost:${port}`;
-  const expo = execa('expo', ['start', '--go', '--host', host, '--port', String(port)], {
+  const expo = execa('expo', ['start', '--go', '--host', host, '--port', String(port), ...flags], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: {
       ...process.env,
@@ -27,6 +34,9 @@ export async function startExpoServer({ host, port, isInteractive }: ExpoServerO
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_METRO_LAZY: '1',
+      // Even offline, Expo otherwise downloads React Native DevTools and announces itself over mDNS.
+      // Headless mode has no QR code, which a phone on the LAN needs.
+      ...(host === 'localhost' && { EXPO_UNSTABLE_HEADLESS: '1' }),
       ...(!isInteractive && { CI: '1' }),
     },
     preferLocal: true,

@@ -4,6 +4,7 @@ import { PHONE_VIEWPORT } from './support/capture';
 
 export default defineConfig({
   tsconfig: '../../tsconfig.json',
+  globalSetup: '../support/warmUpFunctions.ts',
   fullyParallel: true,
   workers: 1,
   reporter: 'list',
