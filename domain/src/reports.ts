@@ -84,7 +84,7 @@ export function getFundsIdentity(funds: FundsSummary) {
     { label: 'Opening balance', amountCents: funds.openingCents },
     { label: 'Vouchers issued', amountCents: funds.issuedCents },
     { label: 'Vouchers cancelled', amountCents: -funds.cancelledCents },
-    { label: 'Expired', amountCents: -funds.expiredCents },
+    { label: 'Expired from last month', amountCents: -funds.expiredCents },
     { label: 'Forfeited', amountCents: -funds.forfeitedCents },
     { label: 'Paid out to shops', amountCents: -funds.paidOutCents },
   ]);

@@ -20,7 +20,7 @@ export function ReportsScreen({ navigation }: StackScreenProps<'Reports'>) {
   const currentMonth = getMonth(useCampusDateTime().date);
   const [month, setMonth] = useState(currentMonth);
   const query = useReportQuery('getMonthlyReport', { month });
-  const csvExport = useCsvExport('exportMonthlyReport');
+  const csvExport = useCsvExport('exportMonthlyReport', { month });
   const pullToRefresh = usePullToRefresh();
 
   function handleMonthChange(nextMonth: CampusMonth) {
@@ -35,7 +35,7 @@ export function ReportsScreen({ navigation }: StackScreenProps<'Reports'>) {
         label="Share as CSV"
         icon="share-outline"
         isLoading={csvExport.isRunning}
-        onPress={() => csvExport.run({ month })}
+        onPress={csvExport.run}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { voucherValueCentsSchema } from '@skaftin/domain/callables/settings';
 import { MAX_VOUCHER_VALUE_CENTS, MIN_VOUCHER_VALUE_CENTS } from '@skaftin/domain/campus';
 import { formatAmount } from '@skaftin/domain/money';
@@ -11,8 +11,7 @@ import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
 import { AmountEntry } from '@/src/components/wallet/AmountEntry';
 import { useCampus } from '@/src/hooks/campus/useCampus';
-import { useCallableMutation } from '@/src/hooks/data/useCallableMutation';
-import { useCloseOnSuccess } from '@/src/hooks/settings/useCloseOnSuccess';
+import { useConfirmedMutation } from '@/src/hooks/merchant/useConfirmedMutation';
 import { useAmountInput } from '@/src/hooks/useAmountInput';
 import type { StackScreenProps } from '../../navigation/stack';
 
@@ -21,24 +20,22 @@ const RANGE_MESSAGE = `Enter ${formatAmount(MIN_VOUCHER_VALUE_CENTS)} to ${forma
 export function EditVoucherValueScreen({ navigation }: StackScreenProps<'EditVoucherValue'>) {
   const { voucherValueCents } = useCampus().settings;
   const input = useAmountInput();
-  const updateSettings = useCallableMutation('updateSettings');
-  const { isClosing, closeOnSuccess } = useCloseOnSuccess();
-  const [isConfirming, setIsConfirming] = useState(false);
-
   const { amountCents } = input;
+  const { response, openConfirmation, sheetProps } = useConfirmedMutation('updateSettings', {
+    voucherValueCents: amountCents,
+  });
   const isValid = voucherValueCentsSchema.isValidSync(amountCents);
   const isUnchanged = amountCents === voucherValueCents;
 
-  function handleContinue() {
-    updateSettings.clearError();
-    setIsConfirming(true);
-  }
+  useEffect(() => {
+    if (response) navigation.goBack();
+  }, [response, navigation]);
 
   return (
     <Screen
       header={<NavigationHeader title="Voucher value" onBack={navigation.goBack} />}
       footer={
-        <Button label="Continue" isDisabled={!isValid || isUnchanged} onPress={handleContinue} />
+        <Button label="Continue" isDisabled={!isValid || isUnchanged} onPress={openConfirmation} />
       }
     >
       <ListGroup>
@@ -50,15 +47,11 @@ export function EditVoucherValueScreen({ navigation }: StackScreenProps<'EditVou
         errorMessage={amountCents > 0 && !isValid ? RANGE_MESSAGE : null}
       />
       <ConfirmationSheet
-        isVisible={isConfirming && !isClosing}
+        {...sheetProps}
         icon="ticket-outline"
         title="Change the voucher value?"
         message="It applies straight away. Vouchers already issued keep their value."
         confirmLabel={`Change to ${formatAmount(amountCents)}`}
-        isLoading={updateSettings.isRunning}
-        errorMessage={updateSettings.errorMessage}
-        onConfirm={() => closeOnSuccess(updateSettings.run({ voucherValueCents: amountCents }))}
-        onCancel={() => setIsConfirming(false)}
       >
         <DetailList
           items={[

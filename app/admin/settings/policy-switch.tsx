@@ -3,7 +3,7 @@ import type { Policy } from '@/src/components/settings/policies';
 import { ConfirmationSheet } from '@/src/components/ui/ConfirmationSheet';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { useCampus } from '@/src/hooks/campus/useCampus';
-import { useCallableMutation } from '@/src/hooks/data/useCallableMutation';
+import { useConfirmedMutation } from '@/src/hooks/merchant/useConfirmedMutation';
 
 interface PolicySwitchProps {
   policy: Policy;
@@ -11,21 +11,16 @@ interface PolicySwitchProps {
 
 export function PolicySwitch({ policy }: PolicySwitchProps) {
   const { settings } = useCampus();
-  const updateSettings = useCallableMutation('updateSettings');
-  const [isConfirming, setIsConfirming] = useState(false);
   // Held in state, so that another admin's change cannot reverse what the open sheet confirms.
   const [shouldEnable, setShouldEnable] = useState(false);
+  const { openConfirmation, sheetProps } = useConfirmedMutation('updateSettings', {
+    [policy.field]: shouldEnable,
+  });
   const actionLabel = shouldEnable ? 'Turn on' : 'Turn off';
 
   function handleChange(isEnabled: boolean) {
-    updateSettings.clearError();
     setShouldEnable(isEnabled);
-    setIsConfirming(true);
-  }
-
-  async function handleConfirm() {
-    const result = await updateSettings.run({ [policy.field]: shouldEnable });
-    if (result.isSuccess) setIsConfirming(false);
+    openConfirmation();
   }
 
   return (
@@ -37,16 +32,12 @@ export function PolicySwitch({ policy }: PolicySwitchProps) {
         onChange={handleChange}
       />
       <ConfirmationSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         icon={policy.icon}
         title={`${actionLabel} “${policy.title}”?`}
         message={shouldEnable ? policy.enableMessage : policy.disableMessage}
         confirmLabel={actionLabel}
         isDestructive={shouldEnable && policy.isDestructive}
-        isLoading={updateSettings.isRunning}
-        errorMessage={updateSettings.errorMessage}
-        onConfirm={handleConfirm}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

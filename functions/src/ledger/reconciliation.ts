@@ -8,9 +8,9 @@ import { readSumCents } from '../database/readSum';
 import type { Dependencies } from '../dependencies';
 import { queryLedgerEntries, queryWallets } from './ledgerReads';
 
-export const WALLET_PAGE_SIZE = 500;
+const WALLET_PAGE_SIZE = 500;
 /** Above this mean, one aggregation per wallet is faster than reading the page's entries. */
-export const MAX_ENTRIES_READ_PER_WALLET = 10;
+const MAX_ENTRIES_READ_PER_WALLET = 10;
 const AGGREGATION_CONCURRENCY = 50;
 const MAX_STORED_MISMATCH_COUNT = 50;
 
