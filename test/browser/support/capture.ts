@@ -4,6 +4,8 @@ import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '@/scripts/support/paths';
 
+import { holdTimeouts, releaseTimeouts } from './timeoutGate';
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -23,7 +25,7 @@ const VARIANTS = [
  * A state that ends on a timeout, such as a verdict, lasts until all three are written.
  */
 export async function capture(page: Page, name: string) {
-  await page.evaluate(() => window.timeoutGate.close());
+  await holdTimeouts(page);
   for (const { suffix, colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
@@ -33,7 +35,7 @@ export async function capture(page: Page, name: string) {
       animations: 'disabled',
     });
   }
-  await page.evaluate(() => window.timeoutGate.open());
+  await releaseTimeouts(page);
 }
 
 function waitForLayout(page: Page) {

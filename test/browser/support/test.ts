@@ -1,32 +1,32 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { isExpectedNetworkMessage } from './network';
-
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
-
-// The Firestore SDK requests this image after a transport error, to test the connection.
-const CONNECTIVITY_PROBE_URL = /\/images\/cleardot\.gif/;
+import { openApp } from './app';
+import { monitorErrors } from './errorMonitor';
+import { launchPhone } from './phone';
 
 /** Playwright's `test`, which also fails on a console error or a request to another host. */
 export const test = baseTest.extend({
-  async context({ context }, runTest) {
-    const errors: string[] = [];
-    context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
-    context.on('console', (message) => {
-      if (message.type() !== 'error' || isExpectedNetworkMessage(message)) return;
-      errors.push(`${message.text()} (${message.location().url.split('?')[0]})`);
-    });
-    await context.route(
-      ({ hostname }) => !LOOPBACK_HOSTNAMES.includes(hostname),
-      (route) => {
-        errors.push(`Blocked a request to ${route.request().url()}`);
-        return route.abort();
-      },
-    );
-    await context.route(CONNECTIVITY_PROBE_URL, (route) => route.fulfill({ status: 204 }));
-
-    await runTest(context);
-
+  async browserErrors({}, runTest) {
+    const errors = [];
+    await runTest(errors);
     expect(errors, 'browser errors').toEqual([]);
+  },
+
+  async context({ context, browserErrors }, runTest) {
+    await monitorErrors(context, browserErrors);
+    await runTest(context);
+  },
+
+  /** `openPhone(campus, account)` opens the app in a separate browser, with the real CameraView. */
+  async openPhone({ launchOptions, browserErrors }, runTest, testInfo) {
+    const phones = [];
+    await runTest(async (campus, account) => {
+      const phone = await launchPhone(launchOptions, testInfo.outputPath(`${account.id}.mjpeg`));
+      phones.push(phone);
+      await monitorErrors(phone.page.context(), browserErrors);
+      await openApp(phone.page, campus, account, { cameraUse: 'required' });
+      return phone;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
   },
 });

@@ -1,3 +1,14 @@
+import type { Page } from '@playwright/test';
+
+/** Keeps a state that ends on a timeout, such as a verdict, on screen until `releaseTimeouts`. */
+export function holdTimeouts(page: Page) {
+  return page.evaluate(() => window.timeoutGate.close());
+}
+
+export function releaseTimeouts(page: Page) {
+  return page.evaluate(() => window.timeoutGate.open());
+}
+
 /** Runs in the page. While the gate is closed, timeouts of a second or more wait for it to open. */
 export function installTimeoutGate() {
   const MIN_GATED_DELAY_MS = 1000;
