@@ -37,6 +37,7 @@ export function ShopCodeScreen({ navigation }: StackScreenProps<'ShopCode'>) {
       header={<NavigationHeader title="Shop code" color="onGradient" onClose={navigation.goBack} />}
       footer={footer}
     >
+      <ShopCodeCard {...shop} />
       {!isOnline && (
         <Banner
           tone="warning"
@@ -45,7 +46,6 @@ export function ShopCodeScreen({ navigation }: StackScreenProps<'ShopCode'>) {
           message="Students can still pay. You'll see their payments when you reconnect."
         />
       )}
-      <ShopCodeCard {...shop} />
     </Screen>
   );
 }

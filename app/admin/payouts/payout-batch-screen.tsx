@@ -21,7 +21,7 @@ export function PayoutBatchScreen({ navigation, route }: StackScreenProps<'Payou
   const { batchId } = route.params;
   const query = useCallableQuery('getPayoutBatch', { batchId });
   const sharing = useCsvExport('exportPayoutBatch', { batchId });
-  const settlement = useSettlement();
+  const { openSheet, sheetProps } = useSettlement();
   const { timezone } = useCampus().settings;
   const isOnline = useIsOnline();
   const { isRefreshing, onRefresh } = usePullToRefresh();
@@ -60,13 +60,13 @@ export function PayoutBatchScreen({ navigation, route }: StackScreenProps<'Payou
             }
             renderItem={({ item, index }) => (
               <ListGroupItem isFirst={index === 0} isLast={index === withdrawals.length - 1}>
-                <PayoutRow withdrawal={item} onPress={() => settlement.openSheet(item)} />
+                <PayoutRow withdrawal={item} onPress={() => openSheet(item)} />
               </ListGroupItem>
             )}
           />
         )}
       </QueryState>
-      {settlement.sheetProps && <SettlementSheet {...settlement.sheetProps} />}
+      {sheetProps && <SettlementSheet key={sheetProps.withdrawal.id} {...sheetProps} />}
     </Screen>
   );
 }

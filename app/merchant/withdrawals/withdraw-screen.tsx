@@ -101,7 +101,7 @@ export function WithdrawScreen({ navigation }: StackScreenProps<'Withdraw'>) {
         {...request.sheetProps}
         icon="cash-outline"
         title={`Withdraw ${amountText}?`}
-        message="It leaves your wallet now, and you can't cancel it."
+        message="The money leaves your wallet straight away. You can't undo this."
         confirmLabel="Confirm withdrawal"
       >
         <DetailList

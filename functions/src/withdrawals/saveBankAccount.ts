@@ -1,3 +1,4 @@
+import { RefusalError } from '@skaftin/domain/refusals';
 import { requireRecentSignIn } from '../calls/authorisation';
 import { defineMutation } from '../calls/defineMutation';
 import { defineQuery } from '../calls/defineQuery';
@@ -23,7 +24,15 @@ export const saveBankAccount = defineQuery({
 
     const beneficiaryId = await payoutProvider.registerBeneficiary(callerId, details);
     const storeBankAccount = defineStoreMutation(beneficiaryId);
-    return storeBankAccount(call, identity, request);
+    try {
+      return await storeBankAccount(call, identity, request);
+    } catch (error) {
+      // The account was deleted during the provider call, which its clean-up may have preceded.
+      if (error instanceof RefusalError && error.code === 'not_registered') {
+        await payoutProvider.removeBeneficiaries(callerId);
+      }
+      throw error;
+    }
   },
 });
 

@@ -5,6 +5,7 @@ import { getRefundableCents } from '@skaftin/domain/refunds';
 import { useHasPassed } from '@/src/hooks/useNow';
 import { getInitials } from '../ui/getInitials';
 import { ListRow } from '../ui/ListRow';
+import { useWindowLayout } from '../ui/useWindowLayout';
 import { formatPaymentTime, getRecencyDeadline, getStudentLabel } from './paymentText';
 
 interface PaymentRowProps {
@@ -15,6 +16,7 @@ interface PaymentRowProps {
 }
 
 export function PaymentRow({ payment, today, timezone, onPress }: PaymentRowProps) {
+  const { isNarrow } = useWindowLayout();
   const isRecent = !useHasPassed(getRecencyDeadline(payment));
   const timeText = isRecent ? 'Just now' : formatPaymentTime(payment, today, timezone);
   const isFullyRefunded = getRefundableCents(payment) === 0;
@@ -24,7 +26,7 @@ export function PaymentRow({ payment, today, timezone, onPress }: PaymentRowProp
   return (
     <ListRow
       title={studentLabel}
-      caption={`${timeText} · ${payment.reference}`}
+      caption={[timeText, payment.reference].join(isNarrow ? '\n' : ' · ')}
       initials={getInitials(studentLabel)}
       tone={isRecent ? 'success' : 'neutral'}
       value={formatSignedAmount(payment.amountCents)}

@@ -3,6 +3,7 @@ import { radius, shadow, size, spacing } from '@/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { QrCode } from '../ui/QrCode';
 import { Text } from '../ui/Text';
+import { useWindowLayout } from '../ui/useWindowLayout';
 
 const MAX_QR_HEIGHT_RATIO = 0.42;
 
@@ -14,6 +15,7 @@ interface ShopCodeCardProps {
 /** White in both schemes, so that the card continues the code's quiet zone. */
 export function ShopCodeCard({ shopName, qrPayload }: ShopCodeCardProps) {
   const { colors } = useTheme();
+  const { isShort } = useWindowLayout();
   const { width, height } = useWindowDimensions();
   const qrSize = Math.min(
     width - (size.screenPadding + spacing.md) * 2,
@@ -22,7 +24,7 @@ export function ShopCodeCard({ shopName, qrPayload }: ShopCodeCardProps) {
 
   return (
     <View style={[styles.card, shadow.raised, { backgroundColor: colors.qrBackground }]}>
-      <Text variant="title" color="qrForeground" align="center">
+      <Text variant={isShort ? 'section' : 'title'} color="qrForeground" align="center">
         {shopName}
       </Text>
       <QrCode

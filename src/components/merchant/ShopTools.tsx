@@ -14,7 +14,7 @@ export function ShopTools({ isSoundMuted, onSoundMutedChange, onNavigate }: Shop
       <ListRow
         icon="cash-outline"
         title="Withdrawals"
-        caption="Track money on its way to your bank"
+        caption="Money sent to your bank"
         onPress={() => onNavigate('Withdrawals')}
       />
       <ListRow

@@ -9,9 +9,9 @@ const { white, amber, outline } = artworkColors;
 const MAX_SHORT_NAME_LENGTH = 14;
 
 const STEPS = [
-  { title: 'Open Skaftin', text: 'Tap Pay and scan this code.' },
-  { title: 'Enter the amount', text: 'Check the shop name, then pay.' },
-  { title: 'Show your receipt', text: "We'll match the reference." },
+  { title: 'Open Skaftin', text: 'Tap Pay, then scan.' },
+  { title: 'Enter the amount', text: 'Check the shop name.' },
+  { title: 'Show your receipt', text: 'Then enjoy your meal.' },
 ];
 
 const MARK_SVG = `<svg viewBox="0 0 96 96" fill="none">
@@ -51,7 +51,7 @@ const STYLE_SHEET = `
   h1.long { font-size: 30pt; }
   .code {
     flex: none; width: 122mm; height: 122mm; margin: -54mm auto 0; padding: 2mm;
-    border-radius: 9mm; background: ${colors.qrBackground};
+    overflow: hidden; border-radius: 9mm; background: ${colors.qrBackground};
   }
   ol { display: flex; gap: 6mm; padding: 11mm 10mm 13mm; list-style: none; }
   li { flex: 1; font-size: 12pt; line-height: 1.35; color: ${colors.textSecondary}; }

@@ -17,21 +17,21 @@ export function BatchOverview({ batch, withdrawals, timezone }: BatchOverviewPro
   const { totalCents, withdrawalCount } = getPayoutTotals(
     withdrawals.filter(({ status }) => status === (isSettled ? 'paid' : 'processing')),
   );
-  const countText = `${withdrawalCount} of ${formatQuantity(batch.withdrawalCount, 'payout')}`;
+  const countText = `${withdrawalCount} of ${formatQuantity(batch.withdrawalCount, 'withdrawal')}`;
 
   return (
     <View style={styles.container}>
       <GradientCard
         label={isSettled ? 'Paid out' : 'Still to pay'}
         value={formatAmount(totalCents)}
-        caption={`${countText} · Created ${formatTimestamp(batch.createdAt, timezone)}`}
+        caption={`${countText} · ${formatTimestamp(batch.createdAt, timezone)}`}
       />
       {isSettled ? (
         <Banner tone="success" message="This batch is done" />
       ) : (
         <Banner
           title="Pay the bank file once"
-          message="Then tap each payout to mark it paid or failed. Don't resave the file in a spreadsheet, which drops leading zeros."
+          message="Upload it unedited: spreadsheets drop leading zeros. Then tap each withdrawal to mark it paid or failed."
         />
       )}
     </View>

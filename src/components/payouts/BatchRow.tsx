@@ -18,7 +18,7 @@ export function BatchRow({ batch, timezone, onPress }: BatchRowProps) {
       icon={isSettled ? 'checkmark-done-outline' : 'layers-outline'}
       tone={tone}
       title={`Batch ${batch.sequenceNumber}`}
-      caption={`${dateText} · ${formatQuantity(batch.withdrawalCount, 'payout')}`}
+      caption={`${dateText} · ${formatQuantity(batch.withdrawalCount, 'withdrawal')}`}
       value={formatAmount(batch.totalCents)}
       badge={{ label: isSettled ? 'Done' : `${batch.processingCount} to pay`, tone }}
       onPress={onPress}

@@ -1,29 +1,72 @@
+import { FormikProvider, useFormik } from 'formik';
+import { lazy, object } from 'yup';
 import { formatBankAccount } from '@skaftin/domain/banks';
+import { failureReasonSchema, payoutReferenceSchema } from '@skaftin/domain/callables/withdrawals';
 import { formatAmount } from '@skaftin/domain/money';
 import type { Withdrawal } from '@skaftin/domain/withdrawals';
+import { Banner } from '../ui/Banner';
 import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { SettlementForm, type SettlementFormProps } from './SettlementForm';
+import { SettlementFields, type SettlementStatus } from './SettlementFields';
 
-interface SettlementSheetProps extends Omit<SettlementFormProps, 'amountCents'> {
+/** `reference` applies when `status` is `paid`, and `reason` when it is `failed`. */
+export interface SettlementValues {
+  status: SettlementStatus;
+  reference: string;
+  reason: string;
+}
+
+const formSchema = lazy(({ status }: SettlementValues) =>
+  status === 'paid'
+    ? object({ reference: payoutReferenceSchema })
+    : object({ reason: failureReasonSchema }),
+);
+
+interface SettlementSheetProps {
   isVisible: boolean;
   withdrawal: Withdrawal;
+  isLoading: boolean;
+  errorMessage: string | null;
+  onSubmit: (values: SettlementValues) => Promise<void>;
   onClose: () => void;
 }
 
+/** Keeps typed text while closed, so its `key` must be the withdrawal's id. */
 export function SettlementSheet({
   isVisible,
-  withdrawal,
+  withdrawal: { shopName, amountCents, bankAccount },
+  isLoading,
+  errorMessage,
+  onSubmit,
   onClose,
-  ...formProps
 }: SettlementSheetProps) {
-  const { id, shopName, amountCents, bankAccount } = withdrawal;
+  const form = useFormik<SettlementValues>({
+    initialValues: { status: 'paid', reference: '', reason: '' },
+    validationSchema: formSchema,
+    onSubmit: (values) => onSubmit({ ...values, ...formSchema.cast(values) }),
+  });
+  const { status } = form.values;
+
+  const footer = (
+    <>
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      <Button
+        label={`Mark as ${status}`}
+        variant={status === 'paid' ? 'primary' : 'destructive'}
+        isLoading={isLoading}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
   return (
     <BottomSheet
       isVisible={isVisible}
       title={`${formatAmount(amountCents)} to ${shopName}`}
-      isDismissible={!formProps.isLoading}
+      isDismissible={!isLoading}
+      footer={footer}
       onClose={onClose}
     >
       <ListGroup>
@@ -33,7 +76,9 @@ export function SettlementSheet({
           caption={`${bankAccount.holder} · Branch ${bankAccount.branchCode}`}
         />
       </ListGroup>
-      <SettlementForm key={id} amountCents={amountCents} {...formProps} />
+      <FormikProvider value={form}>
+        <SettlementFields amountCents={amountCents} isDisabled={isLoading} />
+      </FormikProvider>
     </BottomSheet>
   );
 }

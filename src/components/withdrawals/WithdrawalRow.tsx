@@ -3,7 +3,8 @@ import { formatBankAccount } from '@skaftin/domain/banks';
 import { formatTimestamp } from '@skaftin/domain/campusTime';
 import { formatAmount } from '@skaftin/domain/money';
 import type { Withdrawal } from '@skaftin/domain/withdrawals';
-import { size, spacing } from '@/constants/theme';
+import { radius, size, spacing } from '@/constants/theme';
+import { useTheme } from '@/src/hooks/useTheme';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { REVERSAL_MESSAGE, WITHDRAWAL_STATUS_STYLES } from './withdrawalText';
@@ -14,6 +15,7 @@ interface WithdrawalRowProps {
 }
 
 export function WithdrawalRow({ withdrawal, timezone }: WithdrawalRowProps) {
+  const { colors } = useTheme();
   const { amountCents, bankAccount, createdAt, failureReason, providerRef } = withdrawal;
   const { label, tone, icon } = WITHDRAWAL_STATUS_STYLES[withdrawal.status];
 
@@ -27,16 +29,16 @@ export function WithdrawalRow({ withdrawal, timezone }: WithdrawalRowProps) {
         badge={{ label, tone }}
       />
       {providerRef !== null && (
-        <Text variant="caption" color="textSecondary" style={styles.note}>
+        <Text variant="caption" color="textSecondary" style={styles.reference}>
           Reference {providerRef}
         </Text>
       )}
       {failureReason !== null && (
-        <View accessible style={styles.note}>
+        <View accessible style={[styles.failure, { backgroundColor: colors.errorTint }]}>
           <Text variant="label" color="error">
             {failureReason}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="error">
             {REVERSAL_MESSAGE}
           </Text>
         </View>
@@ -46,8 +48,9 @@ export function WithdrawalRow({ withdrawal, timezone }: WithdrawalRowProps) {
 }
 
 const styles = StyleSheet.create({
-  note: {
-    marginTop: -spacing.sm,
+  failure: { margin: spacing.lg, marginTop: 0, padding: spacing.md, borderRadius: radius.control },
+  reference: {
+    marginTop: -spacing.md,
     marginBottom: spacing.md,
     marginLeft: spacing.lg + size.tile + spacing.md,
     marginRight: spacing.lg,

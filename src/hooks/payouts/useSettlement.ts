@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Withdrawal } from '@skaftin/domain/withdrawals';
-import type { SettlementInput } from '@/src/components/payouts/SettlementForm';
+import type { SettlementValues } from '@/src/components/payouts/SettlementSheet';
 import { useServices } from '@/src/contexts/ServicesContext';
 import { useCallableMutation } from '../data/useCallableMutation';
 
@@ -23,12 +23,12 @@ export function useSettlement() {
     setIsVisible(true);
   }
 
-  async function submitSettlement(withdrawalId: string, input: SettlementInput) {
+  async function submitSettlement(withdrawalId: string, values: SettlementValues) {
     clearErrors();
     const result =
-      input.status === 'paid'
-        ? await markPaid.run({ withdrawalId, reference: input.reference })
-        : await markFailed.run({ withdrawalId, reason: input.reason });
+      values.status === 'paid'
+        ? await markPaid.run({ withdrawalId, reference: values.reference })
+        : await markFailed.run({ withdrawalId, reason: values.reason });
     haptics.playHaptic(result.isSuccess ? 'success' : 'error');
     if (result.isSuccess) setIsVisible(false);
   }
@@ -40,7 +40,7 @@ export function useSettlement() {
       isVisible,
       isLoading: markPaid.isRunning || markFailed.isRunning,
       errorMessage: markPaid.errorMessage ?? markFailed.errorMessage,
-      onSubmit: (input: SettlementInput) => submitSettlement(withdrawal.id, input),
+      onSubmit: (values: SettlementValues) => submitSettlement(withdrawal.id, values),
       onClose: () => setIsVisible(false),
     },
   };

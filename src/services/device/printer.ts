@@ -5,6 +5,9 @@ export interface PrinterService {
   printHtml(html: string): Promise<void>;
 }
 
+// expo-print defaults to US Letter.
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+
 // iOS rejects with this code when the dialog closes without printing.
 function isPrintDismissal(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
@@ -13,7 +16,7 @@ function isPrintDismissal(error: unknown): boolean {
 export const printer: PrinterService = {
   async printHtml(html) {
     try {
-      await printAsync({ html });
+      await printAsync({ html, ...A4_SIZE_POINTS });
     } catch (error) {
       if (!isPrintDismissal(error)) throw error;
     }

@@ -22,7 +22,12 @@ test('bank details and withdrawals', async ({ page }) => {
   const campus = await createCampus({ time: '14:20' });
   const merchant = await createMerchant(campus, { balanceCents: 482_050 });
   await openApp(page, campus, merchant);
+  await waitForText(page, 'No payments yet');
+  const releaseRequests = await delayRequests(page, 'firestore');
   await pressControl(page, 'Withdrawals');
+  await waitForText(page, 'New withdrawal');
+  await capture(page, 'merchant-withdrawals-loading');
+  releaseRequests();
   await waitForText(page, 'No withdrawals yet');
   await capture(page, 'merchant-withdrawals-empty');
   await pressControl(page, 'New withdrawal');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@skaftin/domain/campusTime';
+import { FakePayoutProvider } from '@/test/fakes/fakePayoutProvider';
 import { createMerchant } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
 import { getAllDocuments } from '@/test/fixtures/storedData';
@@ -78,6 +79,21 @@ test('registers no beneficiary for a suspended merchant', async () => {
 
   await expect(call).rejects.toMatchObject({ code: 'account_inactive' });
   expect(await getAllDocuments(campus)).toEqual(expectedDocuments);
+});
+
+test('keeps no beneficiary of a merchant who was deleted during the call', async () => {
+  const provider = new FakePayoutProvider();
+  const campus = await createCampus({ payoutProvider: provider });
+  const merchant = await createMerchant(campus);
+  jest.spyOn(provider, 'registerBeneficiary').mockImplementationOnce(async (...parameters) => {
+    await campus.db.users.doc(merchant.id).delete();
+    return provider.registerBeneficiary(...parameters);
+  });
+
+  const call = campus.call(merchant, 'saveBankAccount', BANK_DETAILS);
+
+  await expect(call).rejects.toMatchObject({ code: 'not_registered' });
+  expect(provider.beneficiaries).toEqual([]);
 });
 
 test('replays the first response without a write, even once the sign-in is old', async () => {

@@ -4,10 +4,14 @@ import { printer } from '@/src/services/device/printer';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 
-test('the print dialog receives the HTML', async () => {
+test('the print dialog receives the HTML at A4 size', async () => {
   await printer.printHtml('<h1>Kota Corner</h1>');
 
-  expect(printAsync).toHaveBeenLastCalledWith({ html: '<h1>Kota Corner</h1>' });
+  expect(printAsync).toHaveBeenLastCalledWith({
+    html: '<h1>Kota Corner</h1>',
+    width: 595,
+    height: 842,
+  });
 });
 
 test('dismissing the print dialog is not an error', async () => {
