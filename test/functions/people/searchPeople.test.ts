@@ -8,7 +8,7 @@ import {
   createCampusWithAdmin,
   createFileStudent,
   createFileStudents,
-  importRoster,
+  storeStudents,
 } from '@/test/fixtures/roster';
 
 /** Returns the names on each page. */
@@ -82,7 +82,7 @@ describe('on a small campus', () => {
 test('pages through students who share a name without losing one', async () => {
   const context = await createCampusWithAdmin();
   const students = createFileStudents(65).map((student) => ({ ...student, fullName: 'Sam Dube' }));
-  await importRoster(context.campus, context.admin, students);
+  await storeStudents(context.campus, students);
 
   const pages = await searchPages(context, { searchText: 'dube' });
 
@@ -95,7 +95,7 @@ test('continues past 500 students who match only one of the words', async () => 
     ...createFileStudents(500),
     createFileStudent(501, { fullName: 'Student Zed' }),
   ];
-  await importRoster(context.campus, context.admin, students);
+  await storeStudents(context.campus, students);
 
   expect(await searchPages(context, { searchText: 'student zed' })).toEqual([[], ['Student Zed']]);
 });

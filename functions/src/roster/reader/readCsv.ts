@@ -1,6 +1,8 @@
+import { isUtf8 } from 'node:buffer';
 import { hasHeader, HEADER_SEARCH_ROW_COUNT } from './headings';
 import { RosterFileError, type Table } from './rosterFile';
 
+const SAMPLE_BYTES = 4096;
 const DELIMITERS = [',', ';', '\t', '|'];
 // Excel hides this line, so it does not count as a row.
 const SEPARATOR_LINE_PATTERN = /^"?sep=.*\n/i;
@@ -12,7 +14,10 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=.*\n/i;
 export async function decodeText(bytes: Buffer) {
   const { default: chardet } = await import('chardet');
   const { default: iconv } = await import('iconv-lite');
-  const unicodeEncoding = chardet.analyse(bytes).find(({ name }) => name.startsWith('UTF'))?.name;
+  // chardet takes seconds on a large file, so it sees only a sample, which reveals UTF-16 or 32.
+  const unicodeEncoding = isUtf8(bytes)
+    ? 'UTF-8'
+    : chardet.detect(bytes.subarray(0, SAMPLE_BYTES))?.match(/^UTF-(16|32).+/)?.[0];
   return {
     text: iconv.decode(bytes, unicodeEncoding ?? 'windows-1252'),
     isCodePageAssumed: unicodeEncoding === undefined,
@@ -31,15 +36,22 @@ export async function parseCsv(text: string): Promise<Table[]> {
   });
   if (delimiter === undefined) return [];
 
-  const { data: rows, errors } = papaparse.parse<string[]>(csv, { delimiter });
-  // A broken quote swallows the rows after it, whose students would then count as absent.
-  const quoteError = errors.find((error) => error.type === 'Quotes');
-  if (quoteError) {
-    const rowNumber = (quoteError.row ?? 0) + 1;
-    throw new RosterFileError(
-      `Row ${rowNumber} has a stray quotation mark ("). Remove it and save the file again.`,
-      rowNumber,
-    );
-  }
+  const rows: string[][] = [];
+  let rowNumber = 0;
+  papaparse.parse<string[]>(csv, {
+    delimiter,
+    step({ data: cells, errors }) {
+      rowNumber += 1;
+      // A broken quote swallows the rows after it, whose students would then count as absent.
+      if (errors.some((error) => error.type === 'Quotes')) {
+        throw new RosterFileError(
+          `Row ${rowNumber} has a stray quotation mark ("). Remove it and save the file again.`,
+          rowNumber,
+        );
+      }
+      // Excel can save a million empty rows after the last student.
+      if (cells.some((cell) => cell !== '')) rows[rowNumber - 1] = cells;
+    },
+  });
   return [{ sheetName: null, rows }];
 }
