@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     minHeight: size.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,

@@ -39,11 +39,11 @@ export function ScanEntryScreen({ navigation, route }: StackScreenProps<'ScanEnt
       : `${MEAL_LABELS[meal]} · ${formatCount(admissionCount)} admitted`;
 
   async function submitScan(scan: AdmissionScan) {
-    const { isSuccess } = await submission.run(scan);
-    if (!isSuccess || scan.method === 'qr') return;
-    // A card is the exception, so the next student is expected to show an entry code.
+    const result = await submission.run(scan);
+    if (!result.isSuccess || scan.method === 'qr') return;
     setIsTyping(false);
-    setIsCardModeSelected(false);
+    // Most students show an entry code, so card mode ends with the admission.
+    if (result.value === 'admitted') setIsCardModeSelected(false);
   }
 
   function handleTypeNumber() {

@@ -12,7 +12,7 @@ import { QrTokenCountdown } from './QrTokenCountdown';
 const MAX_WINDOW_HEIGHT_RATIO = 0.4;
 const HORIZONTAL_INSET = (size.screenPadding + spacing.lg) * 2;
 const EXPIRED_TITLE = 'This code has expired';
-const RECONNECT_MESSAGE = "A new code will show as soon as you're connected.";
+const RECONNECT_MESSAGE = 'Reconnect to get a new code.';
 
 export function EntryCode({ token, isExpired, issuedAt, refreshAt, errorMessage }: QrTokenState) {
   const { width, height } = useWindowDimensions();

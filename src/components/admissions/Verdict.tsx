@@ -13,8 +13,8 @@ import { StatusPill } from './StatusPill';
 import { getVerdictText, type VerdictContext } from './verdictText';
 
 const STATUS_STYLES = {
-  admitted: { icon: 'checkmark', color: 'verdictSuccess' },
-  refused: { icon: 'close', color: 'verdictError' },
+  admitted: { icon: 'checkmark-sharp', color: 'verdictSuccess' },
+  refused: { icon: 'close-sharp', color: 'verdictError' },
   unanswered: { icon: 'cloud-offline-outline', color: 'verdictNeutral' },
 } as const;
 
@@ -66,7 +66,12 @@ export function Verdict({
           <Icon name={icon} size={diameter * 0.64} color={color} />
         </View>
         <View accessible role="alert" style={styles.text}>
-          <Text variant="display" color="onVerdict" align="center">
+          <Text
+            variant="display"
+            color="onVerdict"
+            align="center"
+            style={outcome.status === 'unanswered' && styles.narrowTitle}
+          >
             {title}
           </Text>
           {studentName ? (
@@ -91,5 +96,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
+  narrowTitle: { maxWidth: 280, alignSelf: 'center' },
   text: { gap: spacing.md, marginTop: spacing.md },
 });

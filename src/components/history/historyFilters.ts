@@ -12,7 +12,7 @@ export const ALL_FILTER: HistoryFilter = {
   label: 'All',
   kinds: null,
   emptyTitle: 'Nothing here yet',
-  emptyMessage: 'Money in and out of your wallet will show here.',
+  emptyMessage: 'Money in and out will show here.',
 };
 
 const PAYMENT_FILTER: HistoryFilter = {

@@ -7,6 +7,7 @@ import {
   type MealWindow,
 } from '@skaftin/domain/campus';
 import { getCampusDateTime } from '@skaftin/domain/campusTime';
+import type { ColorRole } from '@/constants/theme';
 import type { StudentDay } from '@/src/hooks/vouchers/useStudentDay';
 import type { IconName } from '../ui/Icon';
 import { OptionCard } from '../ui/OptionCard';
@@ -22,6 +23,7 @@ interface TodaysMealsProps {
 interface MealState {
   caption: string;
   icon?: IconName;
+  iconColor?: ColorRole;
   isSelected?: boolean;
   isDisabled?: boolean;
 }
@@ -49,7 +51,7 @@ function getMealState(window: MealWindow, day: StudentDay): MealState {
   const admission = admissions.find(({ meal }) => meal === window.meal);
   if (admission) {
     const { time } = getCampusDateTime(admission.createdAt, settings.timezone);
-    return { icon: 'checkmark-circle', caption: `Eaten ${time}` };
+    return { icon: 'checkmark-circle', iconColor: 'success', caption: `Eaten ${time}` };
   }
   if (findClosedRange(settings, dateTime.date)) return { caption: 'Closed', isDisabled: true };
   if (!includesMeal(diningPlan, window.meal, dateTime.date)) {

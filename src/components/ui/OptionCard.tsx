@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { opacity, radius, size, spacing } from '@/constants/theme';
+import { opacity, radius, size, spacing, type ColorRole } from '@/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 interface OptionCardProps {
   icon: IconName;
+  iconColor?: ColorRole;
   label: string;
   caption?: string;
   isSelected?: boolean;
@@ -20,6 +21,7 @@ interface OptionCardProps {
 
 export function OptionCard({
   icon,
+  iconColor,
   label,
   caption,
   isSelected = false,
@@ -52,7 +54,7 @@ export function OptionCard({
           />
         </View>
       )}
-      <Icon name={icon} color={foreground} />
+      <Icon name={icon} color={iconColor ?? foreground} />
       <Text variant="label" color={foreground} align="center">
         {label}
       </Text>

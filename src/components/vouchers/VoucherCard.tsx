@@ -30,7 +30,8 @@ export function VoucherCard({ day, request, cancellation }: VoucherCardProps) {
   const countdown = (action === 'request' || action === 'cancel') && (
     <CutoffCountdown cutoffAt={getTimestamp({ date: dateTime.date, time: cutoffTime }, timezone)} />
   );
-  const isCountdownInline = !summary.badge && !isNarrow && !isLargeText;
+  const deadlineText = `${action === 'cancel' ? 'You can cancel' : 'Request'} before ${cutoffTime}`;
+  const isCountdownInline = countdown && !summary.badge && !isNarrow && !isLargeText;
 
   return (
     <Card testID="voucher-card">
@@ -38,8 +39,9 @@ export function VoucherCard({ day, request, cancellation }: VoucherCardProps) {
         isFlush
         icon="ticket-outline"
         title="Lunch voucher"
-        trailing={isCountdownInline && countdown}
         {...summary}
+        caption={isCountdownInline ? deadlineText : summary.caption}
+        trailing={isCountdownInline && countdown}
       />
       {voucher?.status === 'active' && (
         <ProgressBar
@@ -50,7 +52,7 @@ export function VoucherCard({ day, request, cancellation }: VoucherCardProps) {
       {countdown && !isCountdownInline && (
         <View accessible style={styles.cutoff}>
           <Text variant="caption" color="textSecondary">
-            Cut-off at {cutoffTime}
+            {deadlineText}
           </Text>
           {countdown}
         </View>

@@ -22,9 +22,8 @@ export function getVoucherCardContent(day: StudentDay): VoucherCardContent {
   const summary = getVoucherSummary(voucher);
 
   if (refusalCode === null) {
-    const caption = `${voucher ? 'Request again' : 'Request'} before ${settings.cutoffTime}`;
     return {
-      summary: { ...summary, tone: 'accent', caption },
+      summary: { ...summary, tone: 'accent' },
       note: getReplacementNote(day),
       action: 'request',
     };

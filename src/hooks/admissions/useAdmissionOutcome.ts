@@ -35,24 +35,26 @@ export function useAdmissionOutcome(residenceId: string, meal: Meal) {
     return () => clearTimeout(timer);
   }, [hasVerdict, outcome]);
 
-  function showOutcome(nextOutcome: AdmissionOutcome) {
-    const { status } = nextOutcome;
-    setOutcome(nextOutcome);
-    haptics.playHaptic(HAPTIC_KINDS[status]);
-    if (status !== 'unanswered' && !isMuted) sounds.playSound(status);
-  }
-
-  const submission = useAsyncAction(async (scan: AdmissionScan) => {
+  async function requestOutcome(scan: AdmissionScan): Promise<AdmissionOutcome> {
     try {
-      showOutcome({ status: 'admitted', student: await admitStudent(scan) });
-      counts.incrementCount(meal);
+      return { status: 'admitted', student: await admitStudent(scan) };
     } catch (error) {
       const refusal = error instanceof RefusalError ? error : null;
       // These errors show beside the typed number, so that it can be corrected or sent again.
       const canResubmit = refusal === null || refusal.code === 'unknown_student_number';
       if (scan.method === 'studentNumber' && canResubmit) throw error;
-      showOutcome(refusal ? { status: 'refused', refusal } : { status: 'unanswered', scan });
+      return refusal ? { status: 'refused', refusal } : { status: 'unanswered', scan };
     }
+  }
+
+  const submission = useAsyncAction(async (scan: AdmissionScan) => {
+    const nextOutcome = await requestOutcome(scan);
+    const { status } = nextOutcome;
+    setOutcome(nextOutcome);
+    haptics.playHaptic(HAPTIC_KINDS[status]);
+    if (status !== 'unanswered' && !isMuted) sounds.playSound(status);
+    if (status === 'admitted') counts.incrementCount(meal);
+    return status;
   });
 
   return {
