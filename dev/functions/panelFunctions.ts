@@ -11,7 +11,7 @@ import { callHandler } from './callHandler';
 import { getNextOccurrence } from './clockTargets';
 import { createDevDependencies, DEV_TIMEZONE, devClock } from './devDependencies';
 
-const CHARGE_AMOUNT_CENTS = 2200;
+const CHARGE_AMOUNT_CENTS = 1250;
 
 async function formatClock() {
   const { date, time } = getCampusDateTime(devClock.getNow(), DEV_TIMEZONE);
