@@ -14,6 +14,7 @@ export function useAccountDeletion() {
 
   return useAsyncAction(async (password: string, forfeitCents: number) => {
     await auth.reauthenticate(password);
+    dispatch(setRegistrationDraft(null));
     await dispatch(deleteAccount(userId, forfeitCents));
   });
 }

@@ -21,16 +21,26 @@ export function useRegistration() {
   const dispatch = useAppDispatch();
   const unansweredEmailRef = useRef<string | null>(null);
 
-  return useAsyncAction(async ({ email, password, ...details }: Registration) => {
-    dispatch(setRegistrationDraft(details));
+  async function createLogin(email: string, password: string) {
     try {
       await auth.createLogin(email, password);
     } catch (error) {
-      if (error instanceof ConnectionError) unansweredEmailRef.current = email;
       // An attempt whose response was lost may have created this login.
       const isRetry = isAuthRefusal(error, 'email_in_use') && unansweredEmailRef.current === email;
       if (!isRetry) throw error;
       await auth.signIn(email, password);
+    }
+  }
+
+  return useAsyncAction(async ({ email, password, ...details }: Registration) => {
+    dispatch(setRegistrationDraft(details));
+    try {
+      await createLogin(email, password);
+    } catch (error) {
+      // A request that timed out can still sign the user in, so its draft stays.
+      if (error instanceof ConnectionError) unansweredEmailRef.current = email;
+      else dispatch(setRegistrationDraft(null));
+      throw error;
     }
   });
 }
