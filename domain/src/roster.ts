@@ -1,5 +1,4 @@
 import type { CampusDate } from './campusTime';
-import { formatCount } from './money';
 
 export const MAX_ROSTER_ROW_COUNT = 100_000;
 export const MAX_ROSTER_FILE_MB = 10;
@@ -62,7 +61,3 @@ export const ROSTER_HEADINGS = {
 } as const;
 
 export type RosterColumn = keyof typeof ROSTER_HEADINGS;
-
-export function formatStudentCount(count: number): string {
-  return `${formatCount(count)} ${count === 1 ? 'student' : 'students'}`;
-}

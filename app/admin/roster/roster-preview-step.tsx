@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PREVIEW_CATEGORIES, type RosterPreview } from '@skaftin/domain/callables/roster';
-import { formatStudentCount } from '@skaftin/domain/roster';
+import { formatQuantity } from '@skaftin/domain/money';
 import { PreviewItemList } from '@/src/components/roster/PreviewItemList';
 import { PreviewSummary } from '@/src/components/roster/PreviewSummary';
 import { Button } from '@/src/components/ui/Button';
@@ -46,7 +46,9 @@ export function RosterPreviewStep(props: RosterPreviewStepProps) {
       }
       footer={
         <Button
-          label={importCount > 0 ? `Import ${formatStudentCount(importCount)}` : 'Apply changes'}
+          label={
+            importCount > 0 ? `Import ${formatQuantity(importCount, 'student')}` : 'Apply changes'
+          }
           isDisabled={importCount === 0 && !shouldRemovePlans}
           disabledReason="This file has nothing to add or change."
           onPress={handleImport}
@@ -71,7 +73,7 @@ export function RosterPreviewStep(props: RosterPreviewStepProps) {
         isVisible={isConfirming}
         isDestructive
         icon="person-remove-outline"
-        title={`Remove the dining plan of ${formatStudentCount(categories.absent.count)}?`}
+        title={`Remove the dining plan of ${formatQuantity(categories.absent.count, 'student')}?`}
         message="They aren't in this file. They'll get no more meals or lunch vouchers, but keep what's in their wallets."
         confirmLabel="Import and remove plans"
         onConfirm={() => onImport({ shouldRemovePlans })}

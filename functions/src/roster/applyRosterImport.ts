@@ -1,11 +1,7 @@
 import { EMPTY_IMPORT_RESULT, type RosterImportResult } from '@skaftin/domain/callables/roster';
+import { formatQuantity } from '@skaftin/domain/money';
 import { RefusalError } from '@skaftin/domain/refusals';
-import {
-  formatStudentCount,
-  getChangedFields,
-  type RosterRow,
-  type StudentFields,
-} from '@skaftin/domain/roster';
+import { getChangedFields, type RosterRow, type StudentFields } from '@skaftin/domain/roster';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { defineMutation, type Mutation } from '../calls/defineMutation';
 import { readExistingDocuments } from '../database/readDocuments';
@@ -73,7 +69,7 @@ async function removeDiningPlans(mutation: Mutation, studentNumbers: string[]) {
 
   for (const row of rows) writeRosterRow(mutation, { ...row, diningPlanId: null });
   if (rows.length > 0) {
-    const summary = `Removed the dining plan of ${formatStudentCount(rows.length)} not in the roster file`;
+    const summary = `Removed the dining plan of ${formatQuantity(rows.length, 'student')} not in the roster file`;
     recordAuditEvent(mutation, { category: 'roster', summary });
   }
   return { ...EMPTY_IMPORT_RESULT, removedPlanCount: rows.length };

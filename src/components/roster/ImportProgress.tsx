@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '@skaftin/domain/money';
-import { formatStudentCount } from '@skaftin/domain/roster';
+import { formatCount, formatQuantity } from '@skaftin/domain/money';
 import { spacing } from '@/constants/theme';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -32,7 +31,7 @@ export function ImportProgress({
       <Card>
         <View style={styles.figures}>
           <Text variant="bodyStrong" isTabular>
-            {formatCount(savedCount)} of {formatStudentCount(totalCount)}
+            {formatCount(savedCount)} of {formatQuantity(totalCount, 'student')}
           </Text>
           <Text color="textSecondary" isTabular>
             {Math.round(progress * 100)}%

@@ -4,8 +4,7 @@ import {
   type PreviewCategory,
   type RosterPreview,
 } from '@skaftin/domain/callables/roster';
-import { formatCount } from '@skaftin/domain/money';
-import { formatStudentCount } from '@skaftin/domain/roster';
+import { formatCount, formatQuantity } from '@skaftin/domain/money';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { GradientCard } from '../ui/GradientCard';
@@ -36,7 +35,7 @@ export function PreviewSummary(props: PreviewSummaryProps) {
         <ListGroup>
           <SwitchRow
             title="Remove dining plans"
-            caption={`From ${formatStudentCount(categories.absent.count)} not in this file`}
+            caption={`From ${formatQuantity(categories.absent.count, 'student')} not in this file`}
             value={props.shouldRemovePlans}
             onChange={props.onChangeShouldRemovePlans}
           />
