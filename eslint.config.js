@@ -34,5 +34,10 @@ module.exports = defineConfig([
       'jest/no-disabled-tests': 'error',
     },
   },
+  {
+    // Metro inlines only static `process.env` reads, but it does not bundle these files.
+    files: ['benchmark/**', 'functions/**', 'scripts/**', 'test/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
   importRules,
 ]);
