@@ -20,7 +20,7 @@ export const commonMessages: RefusalMessages<CommonRefusalCode> = {
   not_found: "We couldn't find that. It may have been removed.",
   campus_not_configured: "Your university hasn't finished setting up Skaftin.",
   idempotency_key_reused: UNEXPECTED_ERROR_MESSAGE,
-  idempotency_key_voided: "That payment didn't go through. No money left your wallet.",
+  idempotency_key_voided: "That payment didn't go through. Nothing was taken from your wallet.",
   insufficient_funds: ({ balanceCents = 0 }) => formatInsufficientFunds(balanceCents),
   unknown_code: "That isn't a student's entry code.",
   expired_code: 'That entry code has expired. Ask the student to open it again.',

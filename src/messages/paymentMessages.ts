@@ -11,8 +11,8 @@ export const paymentMessages: RefusalMessages<PaymentRefusalCode> = {
 export const STUDENT_CODE_MESSAGE =
   "That's a student's entry code. Scan the shop code at the till.";
 export const UNRELATED_CODE_MESSAGE = "That isn't a Skaftin shop code. Look for one at the till.";
-export const AUTHENTICATION_CANCELLED_MESSAGE = "Not paid. Confirm it's you to pay.";
-export const NO_DEBIT_MESSAGE = 'No money left your wallet.';
+export const AUTHENTICATION_CANCELLED_MESSAGE = "Confirm it's you to pay.";
+export const NO_DEBIT_MESSAGE = 'Nothing was taken from your wallet.';
 
 export const NO_SCREEN_LOCK_TEXT = {
   title: 'Set a screen lock to pay',

@@ -17,15 +17,10 @@ export function ApproveChargeSheet({ initialCharge, onClose }: ApproveChargeShee
   const approval = useChargeApproval(initialCharge);
   const { charge, balanceCents, isApproving, isDeclining, errorMessage } = approval;
 
-  function handleClose() {
-    approval.discardSavedCharge();
-    onClose();
-  }
-
   const sheetProps = {
-    isVisible: true,
+    isVisible: !approval.isPostponed,
     Container: TopmostModal,
-    onClose: handleClose,
+    onClose: approval.postponeCharge,
     testID: 'charge-sheet',
   };
   const failureBanner = (
@@ -41,8 +36,9 @@ export function ApproveChargeSheet({ initialCharge, onClose }: ApproveChargeShee
     return (
       <BottomSheet
         {...sheetProps}
+        onClose={onClose}
         isDismissible={!isAuthenticating}
-        footer={<Button label="Done" isDisabled={isAuthenticating} onPress={handleClose} />}
+        footer={<Button label="Done" isDisabled={isAuthenticating} onPress={onClose} />}
       >
         <StudentOutcome payment={charge} balanceCents={balanceCents} />
       </BottomSheet>
@@ -57,7 +53,7 @@ export function ApproveChargeSheet({ initialCharge, onClose }: ApproveChargeShee
           <>
             {failureBanner}
             <Button label="Retry" icon="refresh" onPress={approval.approveCharge} />
-            <Button label="Close" variant="secondary" onPress={handleClose} />
+            <Button label="Later" variant="secondary" onPress={approval.postponeCharge} />
           </>
         }
       >
@@ -69,8 +65,7 @@ export function ApproveChargeSheet({ initialCharge, onClose }: ApproveChargeShee
   return (
     <BottomSheet
       {...sheetProps}
-      // A student who cannot answer, being offline, still needs to reach their entry code.
-      isDismissible={errorMessage !== null}
+      isDismissible={approval.canPostpone}
       footer={
         <>
           {failureBanner}

@@ -86,19 +86,17 @@ export function PayAmountScreen({ navigation, route }: StackScreenProps<'PayAmou
     <Screen
       header={header}
       footer={
-        <>
-          {!fundsMessage && failureBanner}
-          <Button
-            label={amountCents === 0 ? 'Enter an amount' : `Pay ${formatAmount(amountCents)}`}
-            icon={amountCents === 0 ? undefined : 'finger-print'}
-            isLoading={isRunning}
-            isDisabled={amountCents === 0 || fundsMessage !== null}
-            onPress={() => payment.payAmount(amountCents)}
-          />
-        </>
+        <Button
+          label={amountCents === 0 ? 'Enter an amount' : `Pay ${formatAmount(amountCents)}`}
+          icon={amountCents === 0 ? undefined : 'finger-print'}
+          isLoading={isRunning}
+          isDisabled={amountCents === 0 || fundsMessage !== null}
+          onPress={() => payment.payAmount(amountCents)}
+        />
       }
     >
       {!isShort && <MerchantCard shopName={shopName} />}
+      {!fundsMessage && failureBanner}
       <AmountEntry
         input={{ ...input, pressKey: handleKeyPress }}
         shortcut={{ label: 'Use full balance', amountCents: balanceCents ?? 0 }}

@@ -3,6 +3,7 @@ import type { Payment } from '@skaftin/domain/payments';
 import { RefusalError } from '@skaftin/domain/refusals';
 import { useServices } from '@/src/contexts/ServicesContext';
 import { useAsyncAction } from '../data/useAsyncAction';
+import { useRefreshCount } from '../data/useConnection';
 import { useSavedValue } from '../data/useSavedValue';
 import { useHasPassed } from '../useNow';
 import { useWallet } from '../useWallet';
@@ -20,6 +21,8 @@ export function useChargeApproval(initialCharge: Payment) {
   const [unconfirmedCharge, setUnconfirmedCharge] = useSavedValue('unconfirmedCharge');
   const [request] = useState(() => ({ paymentId: charge.id, idempotencyKey: random.createUuid() }));
   const [finalBalanceCents, setFinalBalanceCents] = useState<number>();
+  const refreshCount = useRefreshCount();
+  const [postponedRefreshCount, setPostponedRefreshCount] = useState<number>();
   const isApprovalSent = unconfirmedCharge?.id === charge.id;
   const isPending = charge.status === 'pending';
 
@@ -58,6 +61,7 @@ export function useChargeApproval(initialCharge: Payment) {
   // An approval may have reached the server in time, so after one only the server can say "expired".
   const isExpired = isPending && hasDeadlinePassed && !isApprovalSent && !approval.isRunning;
   const status = isExpired ? 'expired' : charge.status;
+  const errorMessage = approval.errorMessage ?? decline.errorMessage;
   useOutcomeHaptic(status);
 
   return {
@@ -67,10 +71,14 @@ export function useChargeApproval(initialCharge: Payment) {
     isAuthenticating: authentication.isPromptOpen,
     isApproving: approval.isRunning,
     isDeclining: decline.isRunning,
-    errorMessage: approval.errorMessage ?? decline.errorMessage,
+    errorMessage,
     authenticationResult: authentication.result,
     approveCharge,
     declineCharge: decline.run,
-    discardSavedCharge: () => setUnconfirmedCharge(null),
+    /** A student without a connection cannot answer, but still needs their entry code. */
+    canPostpone: errorMessage !== null && approval.refusal === null,
+    /** A postponed charge returns with its outcome, on reconnect or on return to the foreground. */
+    isPostponed: status === 'pending' && postponedRefreshCount === refreshCount,
+    postponeCharge: () => setPostponedRefreshCount(refreshCount),
   };
 }
