@@ -9,21 +9,21 @@ import { ListRow } from '@/src/components/ui/ListRow';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
 import type { QueryResult } from '@/src/hooks/data/queryResult';
-import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import type { StackScreenProps } from '../navigation/stack';
 
 const UNKNOWN_STATUS = { icon: 'shield-outline', tone: 'neutral', title: 'Nightly check' } as const;
 
+type PayoutSummary = CallableResponse<'getPayoutSummary'>;
+
 interface FinanceSectionProps {
-  pollingIntervalMs: number;
+  payoutQuery: QueryResult<PayoutSummary>;
+  reconciliationQuery: QueryResult<LatestReconciliation>;
 }
 
-export function FinanceSection({ pollingIntervalMs }: FinanceSectionProps) {
+export function FinanceSection({ payoutQuery, reconciliationQuery }: FinanceSectionProps) {
   const navigation = useNavigation<StackScreenProps<'Tabs'>['navigation']>();
   const { timezone } = useCampus().settings;
   const today = useCampusDateTime().date;
-  const payoutQuery = useCallableQuery('getPayoutSummary', {}, { pollingIntervalMs });
-  const reconciliationQuery = useCallableQuery('getReconciliation', {}, { pollingIntervalMs });
   const { icon, tone, title } = reconciliationQuery.data
     ? getReconciliationStatus(reconciliationQuery.data)
     : UNKNOWN_STATUS;
@@ -66,10 +66,7 @@ function getCaption<Data>(query: QueryResult<Data>, formatData: (data: Data) => 
   return query.errorMessage ?? 'Loading…';
 }
 
-function formatPayoutSummary({
-  withdrawalCount,
-  totalCents,
-}: CallableResponse<'getPayoutSummary'>): string {
+function formatPayoutSummary({ withdrawalCount, totalCents }: PayoutSummary): string {
   if (withdrawalCount === 0) return 'Nothing to pay';
   return `${formatCount(withdrawalCount)} to pay · ${formatAmount(totalCents)}`;
 }

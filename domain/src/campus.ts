@@ -138,5 +138,5 @@ export function getNextOpenDate(settings: Settings, date: CampusDate): CampusDat
 
 /** Dining plan or residence names with the same normalised form count as the same name. */
 export function normaliseName(name: string): string {
-  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase();
 }

@@ -48,6 +48,7 @@ export function EditVoucherValueScreen({ navigation }: StackScreenProps<'EditVou
       />
       <ConfirmationSheet
         {...sheetProps}
+        testID="voucher-value-confirmation"
         icon="ticket-outline"
         title="Change the voucher value?"
         message="It applies straight away. Vouchers already issued keep their value."

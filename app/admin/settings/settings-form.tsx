@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider, useFormik, type FormikProps, type FormikValues } from 'formik';
-import type { Schema } from 'yup';
+import { FormikProvider, type FormikProps, type FormikValues } from 'formik';
 import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
@@ -12,8 +11,7 @@ import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
 import type { ActionResult, useAsyncAction } from '@/src/hooks/data/useAsyncAction';
 import { useIsOnline } from '@/src/hooks/data/useConnection';
-import { useCloseOnSuccess } from '@/src/hooks/settings/useCloseOnSuccess';
-import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import { useSettingsForm, type SettingsFormOptions } from '@/src/hooks/settings/useSettingsForm';
 
 type ActionStatus = Omit<ReturnType<typeof useAsyncAction>, 'run'>;
 
@@ -25,13 +23,10 @@ interface Deletion {
   onConfirm: () => Promise<ActionResult<unknown>>;
 }
 
-interface SettingsFormProps<Values> {
+interface SettingsFormProps<Values> extends SettingsFormOptions<Values> {
   title: string;
   description: string;
-  initialValues: NoInfer<Values>;
-  schema: Schema<Values>;
   saveStatus: ActionStatus;
-  onSave: (values: Values) => Promise<ActionResult<unknown>>;
   deletion?: Deletion;
   children: (form: FormikProps<Values>) => ReactNode;
 }
@@ -40,23 +35,15 @@ interface SettingsFormProps<Values> {
 export function SettingsForm<Values extends FormikValues>({
   title,
   description,
-  initialValues,
-  schema,
   saveStatus,
-  onSave,
   deletion,
   children,
+  ...formOptions
 }: SettingsFormProps<Values>) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const { isClosing, closeOnSuccess } = useCloseOnSuccess();
-  const form = useFormik<Values>({
-    initialValues,
-    validationSchema: schema,
-    onSubmit: (values) => closeOnSuccess(onSave(schema.cast(values))),
-  });
-  const discardGuard = useDiscardGuard(form.dirty && !isClosing);
+  const { form, discardGuard, isClosing, closeOnSuccess } = useSettingsForm<Values>(formOptions);
 
   // `UniqueNameField` shows `duplicate_name` beside the field.
   const errorMessage =

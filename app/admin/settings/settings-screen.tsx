@@ -6,7 +6,6 @@ import { SettingsGroup } from '@/src/components/settings/SettingsGroup';
 import { formatMealWindow, formatNextClosure } from '@/src/components/settings/settingsLabels';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Screen } from '@/src/components/ui/Screen';
-import { ScreenTitle } from '@/src/components/ui/ScreenTitle';
 import { Text } from '@/src/components/ui/Text';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
@@ -24,7 +23,15 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const pullToRefresh = usePullToRefresh();
 
   return (
-    <Screen hasTabBar header={<ScreenTitle title="Settings" />} {...pullToRefresh}>
+    <Screen
+      hasTabBar
+      header={
+        <Text role="heading" variant="title">
+          Settings
+        </Text>
+      }
+      {...pullToRefresh}
+    >
       {!isOnline && <OfflineBanner />}
       <SettingsGroup title="Lunch vouchers">
         <ListRow
@@ -79,14 +86,6 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
         {POLICIES.map((policy) => (
           <PolicySwitch key={policy.field} policy={policy} />
         ))}
-      </SettingsGroup>
-      <SettingsGroup title="Records">
-        <ListRow
-          icon="list-outline"
-          title="Audit log"
-          caption="Who changed what, and when"
-          onPress={() => navigation.navigate('AuditLog')}
-        />
       </SettingsGroup>
       <Text variant="caption" color="textSecondary" align="center">
         Campus time zone: {settings.timezone}

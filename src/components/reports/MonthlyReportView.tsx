@@ -106,5 +106,5 @@ function formatMealCounts(residence: ResidenceAdmissions): string {
 
 function formatPayments({ paymentCount, refundCents }: MerchantRevenue): string {
   const payments = formatQuantity(paymentCount, 'payment');
-  return refundCents > 0 ? `${payments} · ${formatAmount(refundCents)}\u00A0refunded` : payments;
+  return refundCents > 0 ? `${payments}\n${formatAmount(refundCents)} refunded` : payments;
 }

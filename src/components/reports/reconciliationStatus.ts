@@ -26,7 +26,7 @@ const STATUSES = {
     resultStatus: 'failure',
     title: "Books don't balance",
     message:
-      "Some balances don't match their history. Nothing has been changed. Give these details to your IT team.",
+      "Some balances don't match their history. Nothing was changed. Show this to your IT team.",
   },
   overdue: {
     icon: 'time-outline',

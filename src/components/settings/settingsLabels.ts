@@ -5,8 +5,8 @@ import { formatTimeRange, MEAL_LABELS } from '../meals/mealLabels';
 export function formatMealWindow(window: MealWindow): string {
   const times = formatTimeRange(window);
   return window.weekend
-    ? `${times} on weekdays\n${formatTimeRange(window.weekend)} on weekends`
-    : `${times} every day`;
+    ? `${times} Mon–Fri\n${formatTimeRange(window.weekend)} Sat–Sun`
+    : `${times} daily`;
 }
 
 export function formatDateRange({ startDate, endDate }: ClosedRange): string {

@@ -105,6 +105,15 @@ describe.each([
   });
 });
 
+test('refuses a name that differs from another only in its apostrophe', async () => {
+  const { campus, admin } = await createCampusWithAdmin();
+  await campus.call(admin, 'saveResidence', { id: null, name: "St Mary's" });
+
+  const result = campus.call(admin, 'saveResidence', { id: null, name: 'St Mary’s' });
+
+  await expect(result).rejects.toMatchObject({ code: 'duplicate_name' });
+});
+
 test.each([
   ['meals', { meals: [], lunchVoucherEligible: false }],
   ['lunchVoucherEligible', { meals: ['dinner'] }],

@@ -69,7 +69,7 @@ test('saved weekend meal times appear in Settings', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText(/07:00–10:00 on weekends/)).toBeOnTheScreen();
+  expect(await screen.findByText(/07:00–10:00 Sat–Sun/)).toBeOnTheScreen();
 });
 
 test('an overlapping meal time names the other meal beside the field', async () => {
