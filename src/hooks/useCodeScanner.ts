@@ -1,4 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { parseStudentPayload } from '@skaftin/domain/qrPayload';
 import { useCallback, useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 
 import { useServices } from '@/src/contexts/ServicesContext';
@@ -14,25 +15,31 @@ interface CodeScannerOptions {
 
 export type CodeScannerState = ReturnType<typeof useCodeScanner>;
 
+/** An entry code that refreshes while it is in view still counts as one code. */
+function getCodeKey(text: string): string {
+  return parseStudentPayload(text)?.userId ?? text;
+}
+
 /** Returns the `scanner` prop of `CodeScanner`. */
 export function useCodeScanner({ onScan, isPaused = false }: CodeScannerOptions) {
   const { Preview } = useServices().camera;
   const { status, requestAccess, reportFailure } = useCameraAccess();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const visibleCodes = useRef(new Set<string>());
-  const unreportedCodes = useRef(new Set<string>());
+  const visibleTextByKey = useRef(new Map<string, string>());
+  const reportedKeys = useRef(new Set<string>());
   const [reportRequestCount, requestReport] = useReducer((count: number) => count + 1, 0);
 
   useFocusEffect(useCallback(() => () => setIsTorchOn(false), []));
 
   // One code per render: when a frame holds two, onScan can pause before the second is reported.
   const reportNextCode = useEffectEvent(() => {
-    const [text] = unreportedCodes.current;
-    if (text === undefined) return;
-    unreportedCodes.current.delete(text);
+    const nextCode = [...visibleTextByKey.current].find(([key]) => !reportedKeys.current.has(key));
+    if (!nextCode) return;
+    const [key, text] = nextCode;
+    reportedKeys.current.add(key);
     onScan(text);
-    if (unreportedCodes.current.size > 0) requestReport();
+    if (reportedKeys.current.size < visibleTextByKey.current.size) requestReport();
   });
 
   useEffect(() => {
@@ -40,15 +47,16 @@ export function useCodeScanner({ onScan, isPaused = false }: CodeScannerOptions)
   }, [isPaused, reportRequestCount]);
 
   function handleScan(text: string) {
-    if (visibleCodes.current.has(text)) return;
-    visibleCodes.current.add(text);
-    unreportedCodes.current.add(text);
-    requestReport();
+    const key = getCodeKey(text);
+    if (!visibleTextByKey.current.has(key)) requestReport();
+    visibleTextByKey.current.set(key, text);
   }
 
   function handleCodeLost(text: string) {
-    visibleCodes.current.delete(text);
-    unreportedCodes.current.delete(text);
+    const key = getCodeKey(text);
+    if (visibleTextByKey.current.get(key) !== text) return;
+    visibleTextByKey.current.delete(key);
+    reportedKeys.current.delete(key);
   }
 
   return {

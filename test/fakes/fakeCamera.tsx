@@ -35,6 +35,13 @@ export function createFakeCamera() {
     repeatScan();
   }
 
+  /** Changes the visible code without a gap, as an entry code does when it refreshes. */
+  function replaceCode(text: string) {
+    previews.forEach((preview) => preview.current.onScan(text));
+    removeCode();
+    visibleText = text;
+  }
+
   function Preview(props: CameraPreviewProps) {
     const propsRef = useRef(props);
     useLayoutEffect(() => {
@@ -63,11 +70,11 @@ export function createFakeCamera() {
     service,
     scan,
     repeatScan,
+    replaceCode,
     removeCode,
     failCamera: () => previews.forEach((preview) => preview.current.onError()),
     isCameraMounted: () => previews.size > 0,
     isTorchOn: () => [...previews].some((preview) => preview.current.isTorchOn),
-    getCodeKind: () => [...previews][0]?.current.codeKind ?? null,
     setCameraPermission(value: CameraPermission) {
       permission = value;
     },

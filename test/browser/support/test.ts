@@ -6,6 +6,7 @@ import { launchPhone } from './phone';
 
 /** Playwright's `test`, which also fails on a console error or a request to another host. */
 export const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   async browserErrors({}, runTest) {
     const errors = [];
     await runTest(errors);

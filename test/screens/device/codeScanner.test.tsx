@@ -2,6 +2,9 @@ import { act } from '@testing-library/react-native';
 
 import { pressButton, renderCodeScanner } from './renderCodeScanner';
 
+const ENTRY_CODE = `skaftin:s:lerato:${'a'.repeat(32)}`;
+const REFRESHED_ENTRY_CODE = `skaftin:s:lerato:${'b'.repeat(32)}`;
+
 test('a code held across a pause is reported once', async () => {
   const { device, scannedTexts } = await renderCodeScanner();
   act(() => device.scan('card-1'));
@@ -51,6 +54,28 @@ test('a code that came and went while paused is not reported', async () => {
   pressButton('Resume');
 
   expect(scannedTexts).toEqual(['card-1']);
+});
+
+test('an entry code that refreshes while it is held is reported once', async () => {
+  const { device, scannedTexts } = await renderCodeScanner();
+  act(() => device.scan(ENTRY_CODE));
+  pressButton('Resume');
+  act(() => device.replaceCode(REFRESHED_ENTRY_CODE));
+
+  act(() => device.repeatScan());
+
+  expect(scannedTexts).toEqual([ENTRY_CODE]);
+});
+
+test('an entry code that refreshes during a pause is reported with its new text', async () => {
+  const { device, scannedTexts } = await renderCodeScanner();
+  act(() => device.scan('card-1'));
+  act(() => device.scan(ENTRY_CODE));
+  act(() => device.replaceCode(REFRESHED_ENTRY_CODE));
+
+  pressButton('Resume');
+
+  expect(scannedTexts).toEqual(['card-1', REFRESHED_ENTRY_CODE]);
 });
 
 test('the preview unmounts when the screen loses focus', async () => {
