@@ -18,7 +18,7 @@ export function ResidencePicker({ residences, selectedResidence, onSelect }: Res
         <ListRow
           icon="business-outline"
           title={selectedResidence?.name ?? 'Choose your dining hall'}
-          caption={selectedResidence ? 'Change dining hall' : 'Where you're scanning'}
+          caption={selectedResidence ? 'Change dining hall' : "Where you're scanning"}
           onPress={() => setIsOpen(true)}
         />
       </ListGroup>
