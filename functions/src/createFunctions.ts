@@ -26,12 +26,12 @@ const LATENCY_CRITICAL_NAMES: readonly string[] = [
   'approvePayment',
 ] satisfies CallableName[];
 
-const BULK_OPTIONS = {
+export const BULK_OPTIONS = {
   memory: '2GiB',
   concurrency: 2,
   timeoutSeconds: BULK_TIMEOUT_SECONDS,
 } as const;
-const SCHEDULED_OPTIONS = { memory: '512MiB', timeoutSeconds: 1800 } as const;
+export const SCHEDULED_OPTIONS = { memory: '512MiB', timeoutSeconds: 1800 } as const;
 
 /**
  * Wraps every handler and scheduled job as a Cloud Function, by name. `getDependencies` is called

@@ -13,7 +13,7 @@ import { startTestEmulators } from './testEmulators';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium(): string {
+export function findChromium(): string {
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
@@ -29,9 +29,10 @@ async function prepareEmulatorEnvironment(): Promise<Record<string, string>> {
   return (await startTestEmulators({ watch: false })).environment;
 }
 
-async function serveApp(): Promise<string> {
+/** Serves the dev entry's web bundle, built with the `expo start` options in `flags`. */
+export async function serveApp(flags: string[] = []): Promise<string> {
   const port = await findFreePort('localhost');
-  const { url } = await startExpoServer({ host: 'localhost', port, isInteractive: false });
+  const { url } = await startExpoServer({ host: 'localhost', port, isInteractive: false, flags });
   await buildWebBundle(url);
   return url;
 }

@@ -5,8 +5,6 @@ import type { Account } from '@/test/fixtures/accounts';
 import type { Campus } from '@/test/fixtures/campus';
 import { getCallableBasePath, getEmulatorHosts } from '@/test/support/emulatorHosts';
 
-import { installTimeoutGate } from './timeoutGate';
-
 const PRESSABLE_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] as const;
 
 /** Opens the app on `campus`, signed in as `account` or signed out. */
@@ -27,7 +25,6 @@ export async function openApp(
     },
   };
 
-  await page.addInitScript(installTimeoutGate);
   await page.goto(`/?${new URLSearchParams({ [AUTOMATION_PARAMETER]: JSON.stringify(settings) })}`);
   if (account) await signIn(page, account);
 }

@@ -3,6 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { openApp } from './app';
 import { monitorErrors } from './errorMonitor';
 import { launchPhone } from './phone';
+import { installTimeoutGate } from './timeoutGate';
 
 /** Playwright's `test`, which also fails on a console error or a request to another host. */
 export const test = baseTest.extend({
@@ -15,6 +16,7 @@ export const test = baseTest.extend({
 
   async context({ context, browserErrors }, runTest) {
     await monitorErrors(context, browserErrors);
+    await context.addInitScript(installTimeoutGate);
     await runTest(context);
   },
 
@@ -25,6 +27,7 @@ export const test = baseTest.extend({
       const phone = await launchPhone(launchOptions, testInfo.outputPath(`${account.id}.mjpeg`));
       phones.push(phone);
       await monitorErrors(phone.page.context(), browserErrors);
+      await phone.page.addInitScript(installTimeoutGate);
       await openApp(phone.page, campus, account, { cameraUse: 'required' });
       return phone;
     });
