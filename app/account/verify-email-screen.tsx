@@ -1,8 +1,10 @@
 import { FormActions } from '@/src/components/accounts/FormActions';
 import { ResendButton } from '@/src/components/accounts/ResendButton';
+import {
+  VerificationEmailCard,
+  type DeliveryStatus,
+} from '@/src/components/accounts/VerificationEmailCard';
 import { Banner } from '@/src/components/ui/Banner';
-import { ListGroup } from '@/src/components/ui/ListGroup';
-import { ListRow } from '@/src/components/ui/ListRow';
 import { ResultView } from '@/src/components/ui/ResultView';
 import { Screen } from '@/src/components/ui/Screen';
 import { useEmailVerification } from '@/src/hooks/accounts/useEmailVerification';
@@ -10,7 +12,7 @@ import { useUser } from '@/src/hooks/session/useUser';
 import { RestartPrompt } from './restart-prompt';
 import { SignOutHeader } from './sign-out-header';
 
-const UNVERIFIED_MESSAGE = 'Not verified yet. Open the link in the email first.';
+const UNVERIFIED_MESSAGE = 'Not verified yet. Open the link first.';
 
 export function VerifyEmailScreen() {
   const { email } = useUser();
@@ -22,9 +24,9 @@ export function VerifyEmailScreen() {
     check.run();
   }
 
-  function getDeliveryText(): string {
-    if (send.isRunning) return 'Sending your link…';
-    return resendAt === null || send.errorMessage ? 'Link not sent' : 'Link sent. Check spam too.';
+  function getDeliveryStatus(): DeliveryStatus {
+    if (send.errorMessage) return 'failed';
+    return send.isRunning || resendAt === null ? 'sending' : 'sent';
   }
 
   return (
@@ -49,11 +51,9 @@ export function VerifyEmailScreen() {
         status="pending"
         icon="mail-unread-outline"
         title="Verify your email"
-        message="Open the link in our email, then come back here."
+        message="Open the link in our email, then come back here. Check your spam too."
       >
-        <ListGroup>
-          <ListRow icon="mail-outline" title={email} caption={getDeliveryText()} />
-        </ListGroup>
+        <VerificationEmailCard email={email} status={getDeliveryStatus()} />
         <RestartPrompt question="Wrong email or role?" />
       </ResultView>
     </Screen>

@@ -1,5 +1,5 @@
 import { FormikProvider, useFormik } from 'formik';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { registrationFormSchema } from '@skaftin/domain/accountForms';
 import { MIN_PASSWORD_LENGTH } from '@skaftin/domain/callables/accounts';
@@ -49,6 +49,19 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>) {
   const discardGuard = useDiscardGuard(form.dirty && Object.values(textValues).some(Boolean));
   const refusedField = refusal && FIELD_BY_REFUSAL_CODE[refusal.code];
 
+  // Focus scrolls the last two fields into view, where a small phone would hide their errors.
+  useEffect(() => {
+    if (refusedField === 'email') emailRef.current?.focus();
+    if (refusedField === 'password') passwordRef.current?.focus();
+  }, [refusedField]);
+
+  async function handleSubmit() {
+    const { email, password, ...detailErrors } = await form.validateForm();
+    const areDetailsValid = Object.keys(detailErrors).length === 0;
+    if (areDetailsValid && (email || password)) (email ? emailRef : passwordRef).current?.focus();
+    await form.submitForm();
+  }
+
   // On a short window the link scrolls with the form, to leave room above the keyboard.
   const signInPrompt = (
     <LinkPrompt
@@ -66,7 +79,7 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>) {
           submitLabel="Create account"
           isLoading={isRunning}
           errorMessage={refusedField ? null : errorMessage}
-          onSubmit={form.submitForm}
+          onSubmit={handleSubmit}
         >
           {!isShort && signInPrompt}
         </FormActions>
@@ -99,7 +112,7 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>) {
           autoComplete="new-password"
           returnKeyType="go"
           onChangeText={clearError}
-          onSubmitEditing={form.submitForm}
+          onSubmitEditing={handleSubmit}
         />
       </FormikProvider>
       {isShort && signInPrompt}

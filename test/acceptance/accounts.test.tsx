@@ -26,20 +26,37 @@ test('check 1: a new student is held on Verify Email, then sees a zero balance',
   expect(screen.getByText('Hi, Lerato')).toBeOnTheScreen();
 });
 
-test('check 2: after an admin activates a merchant, Refresh opens Merchant Home', async () => {
+async function launchPendingMerchant() {
   const campus = await createCampus();
   const merchant = await createMerchant(campus, { status: 'pending', shopName: 'Green Bowl' });
   const merchantPhone = await launchApp(campus, { account: merchant });
-  await merchantPhone.screen.findByText('Pending');
-  // Without this, the listener would open Merchant Home before Refresh is pressed.
-  jest.spyOn(merchantPhone.services.users, 'subscribeToUser').mockReturnValue(() => undefined);
-  await pressButton('Refresh', merchantPhone.screen);
-  await merchantPhone.screen.findByText('Not activated yet.');
-  const adminPhone = await launchApp(campus, { account: await createAdmin(campus) });
+  await screen.findByText('Pending');
+  return { campus, merchant, merchantPhone };
+}
 
-  await pressButton('Activate Green Bowl', adminPhone.screen);
-  await adminPhone.screen.findByText('Green Bowl is now active.');
-  await pressButton('Refresh', merchantPhone.screen);
+/** A refresh replaces the `users` listener, here with one that delivers nothing. */
+async function stallUserListener(phone) {
+  jest.spyOn(phone.services.users, 'subscribeToUser').mockReturnValue(() => undefined);
+  await pressButton('Refresh');
+  await screen.findByText('Not activated yet.');
+}
 
-  expect(await merchantPhone.screen.findByRole('button', { name: 'Charge' })).toBeOnTheScreen();
+test('check 2: an admin activates a merchant, and Merchant Home opens', async () => {
+  const { campus, merchantPhone } = await launchPendingMerchant();
+  await launchApp(campus, { account: await createAdmin(campus) });
+
+  await pressButton('Activate Green Bowl');
+
+  expect(await screen.findByText('Green Bowl is now active.')).toBeOnTheScreen();
+  expect(await merchantPhone.screen.findAllByRole('button', { name: 'Charge' })).toHaveLength(1);
+});
+
+test('check 2: Refresh opens Merchant Home when the listener missed the activation', async () => {
+  const { campus, merchant, merchantPhone } = await launchPendingMerchant();
+  await stallUserListener(merchantPhone);
+  await campus.call(await createAdmin(campus), 'activateAccount', { userId: merchant.id });
+
+  await pressButton('Refresh');
+
+  expect(await screen.findByRole('button', { name: 'Charge' })).toBeOnTheScreen();
 });

@@ -12,13 +12,13 @@ export function getAccountName({ shopName, registeredName }: PendingAccount): st
 
 export function AccountRow({ account, isFlush }: AccountRowProps) {
   const { role, email, registeredName, shopName } = account;
-  const details = shopName ? `${registeredName}\n${email}` : email;
+  const roleLine = shopName ? `${ROLE_LABELS[role]} · ${registeredName}` : ROLE_LABELS[role];
   return (
     <ListRow
       icon={ROLE_ICONS[role]}
       tone={role === 'merchant' ? 'warning' : 'accent'}
       title={getAccountName(account)}
-      caption={`${ROLE_LABELS[role]} · ${details}`}
+      caption={`${roleLine}\n${email}`}
       isFlush={isFlush}
     />
   );

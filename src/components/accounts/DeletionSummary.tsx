@@ -11,11 +11,19 @@ interface DeletionSummaryProps {
 
 export function DeletionSummary({ role, balanceCents }: DeletionSummaryProps) {
   const isMerchant = role === 'merchant';
-  const hasForfeit = balanceCents > 0 && !mustWithdrawBeforeDeletion(role, balanceCents);
+  const mustWithdraw = mustWithdrawBeforeDeletion(role, balanceCents);
 
   return (
     <ListGroup>
-      {hasForfeit && (
+      {mustWithdraw && (
+        <ListRow
+          icon="wallet-outline"
+          tone="warning"
+          title={`You still have ${formatAmount(balanceCents)}`}
+          caption="Withdraw it from Home, and come back once it's been paid."
+        />
+      )}
+      {!mustWithdraw && balanceCents > 0 && (
         <ListRow
           icon="wallet-outline"
           tone="error"
