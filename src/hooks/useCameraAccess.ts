@@ -22,10 +22,13 @@ export function useCameraAccess() {
   );
 
   function requestAccess() {
-    // If Settings does not open, the message on screen still says where to go.
-    if (status === 'blocked') systemSettings.openSettings().catch(() => undefined);
-    else camera.requestPermission().then(setStatus, reportFailure);
+    camera.requestPermission().then(setStatus, reportFailure);
   }
 
-  return { status, requestAccess, reportFailure };
+  function openSettings() {
+    // If Settings does not open, the message on screen still says where to go.
+    systemSettings.openSettings().catch(() => undefined);
+  }
+
+  return { status, requestAccess, openSettings, reportFailure };
 }

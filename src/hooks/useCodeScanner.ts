@@ -23,7 +23,7 @@ function getCodeKey(text: string): string {
 /** Returns the `scanner` prop of `CodeScanner`. */
 export function useCodeScanner({ onScan, isPaused = false }: CodeScannerOptions) {
   const { Preview } = useServices().camera;
-  const { status, requestAccess, reportFailure } = useCameraAccess();
+  const { reportFailure, ...cameraAccess } = useCameraAccess();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const visibleTextByKey = useRef(new Map<string, string>());
@@ -67,9 +67,8 @@ export function useCodeScanner({ onScan, isPaused = false }: CodeScannerOptions)
       onCodeLost: handleCodeLost,
       onError: reportFailure,
     },
-    status,
+    ...cameraAccess,
     isFocused,
-    requestAccess,
     toggleTorch: () => setIsTorchOn((isOn) => !isOn),
   };
 }

@@ -1,4 +1,7 @@
+import { View } from 'react-native';
+
 import type { Tone } from '@/constants/theme';
+import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import type { CameraStatus } from '@/src/hooks/useCameraAccess';
 import type { CodeKind } from '@/src/services/device/CameraPreview';
@@ -49,22 +52,30 @@ interface CameraAccessMessageProps {
   status: NoAccessStatus;
   codeKind: CodeKind;
   onRequestAccess: () => void;
+  onOpenSettings: () => void;
 }
 
 export function CameraAccessMessage({
   status,
   codeKind,
   onRequestAccess,
+  onOpenSettings,
 }: CameraAccessMessageProps) {
   const { title, advice, actionLabel, tone } = CONTENT_BY_STATUS[status];
+  const onPress = status === 'blocked' ? onOpenSettings : onRequestAccess;
 
   return (
-    <EmptyState
-      icon="camera-outline"
-      tone={tone}
-      title={title}
-      message={`Skaftin needs the camera to scan ${SCAN_SUBJECTS[codeKind]}. ${advice}`}
-      action={{ label: actionLabel, variant: 'primary', onPress: onRequestAccess }}
-    />
+    <View>
+      <EmptyState
+        icon="camera-outline"
+        tone={tone}
+        title={title}
+        message={`Skaftin needs the camera to scan ${SCAN_SUBJECTS[codeKind]}. ${advice}`}
+        action={{ label: actionLabel, variant: 'primary', onPress }}
+      />
+      {status === 'denied' && (
+        <Button label="Open Settings" variant="text" onPress={onOpenSettings} />
+      )}
+    </View>
   );
 }

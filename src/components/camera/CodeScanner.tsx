@@ -35,6 +35,7 @@ export function CodeScanner(props: CodeScannerProps) {
 
   return (
     <Screen
+      isCentered
       hasTabBar={hasTabBar}
       isFocused={scanner.isFocused}
       header={<NavigationHeader title={title} onClose={onClose} />}
@@ -49,6 +50,7 @@ export function CodeScanner(props: CodeScannerProps) {
         status={status}
         codeKind={codeKind}
         onRequestAccess={scanner.requestAccess}
+        onOpenSettings={scanner.openSettings}
       />
     </Screen>
   );

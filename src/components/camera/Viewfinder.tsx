@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   aboveFrame: { flexGrow: 1, minHeight: spacing.sm },
-  belowFrame: { flexGrow: 1, paddingTop: spacing.xl, paddingHorizontal: spacing.xxxl },
+  belowFrame: { flexGrow: 1, paddingTop: spacing.xl, paddingHorizontal: spacing.lg },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: size.screenPadding },
 });

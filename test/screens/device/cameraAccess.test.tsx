@@ -44,13 +44,16 @@ test('a final refusal offers Settings', async () => {
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 
-test('Open Settings opens the system settings', async () => {
-  const { device } = await renderCodeScanner({ permission: 'blocked' });
+test.each(['denied', 'blocked'])(
+  'the %s state links to the system settings',
+  async (permission) => {
+    const { device } = await renderCodeScanner({ permission });
 
-  pressButton('Open Settings');
+    pressButton('Open Settings');
 
-  expect(device.getOpenedSettingsCount()).toBe(1);
-});
+    expect(device.getOpenedSettingsCount()).toBe(1);
+  },
+);
 
 test('a permission granted in Settings applies on return', async () => {
   const { device } = await renderCodeScanner({ permission: 'blocked' });
