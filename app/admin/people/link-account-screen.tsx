@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { PersonSummary } from '@skaftin/domain/callables/people';
 import { PagedList } from '@/src/components/people/PagedList';
 import { ReloadErrorBanner } from '@/src/components/people/ReloadErrorBanner';
+import { Banner } from '@/src/components/ui/Banner';
 import { ConfirmationSheet } from '@/src/components/ui/ConfirmationSheet';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { getInitials } from '@/src/components/ui/getInitials';
@@ -68,6 +69,12 @@ export function LinkAccountScreen({ navigation, route }: StackScreenProps<'LinkA
       <PagedList
         {...usePullToRefresh()}
         query={people}
+        header={
+          <Banner
+            title={`Linking ${person.name}`}
+            message="Check their student card first. Anyone can register with any name or number."
+          />
+        }
         getKey={(match) => match.key.id}
         renderRow={(match) => (
           <ListRow

@@ -1,4 +1,5 @@
 import type { PersonSummary } from '@skaftin/domain/callables/people';
+import { ROLE_LABELS } from '@/src/components/accounts/roleLabels';
 import { PersonDetailList } from '@/src/components/people/PersonDetailList';
 import { PersonHeader } from '@/src/components/people/PersonHeader';
 import { PersonSkeleton } from '@/src/components/people/PersonSkeleton';
@@ -33,9 +34,13 @@ export function PersonScreen({ navigation, route }: StackScreenProps<'Person'>) 
   const { timezone } = useCampus().settings;
   const residences = useResidences().data ?? [];
   const isOnline = useIsOnline();
+  const title = query.data && ROLE_LABELS[query.data.summary.role];
 
   return (
-    <Screen {...usePullToRefresh()} header={<NavigationHeader onBack={navigation.goBack} />}>
+    <Screen
+      {...usePullToRefresh()}
+      header={<NavigationHeader title={title} onBack={navigation.goBack} />}
+    >
       <ReloadErrorBanner query={query} isOnline={isOnline} />
       <QueryState query={query} skeleton={<PersonSkeleton />}>
         {(person) => {

@@ -21,10 +21,10 @@ interface RosterImportFlowProps {
 export function RosterImportFlow({ preview, onChooseFile, ...stepProps }: RosterImportFlowProps) {
   const { categories } = preview;
   const rosterImport = useRosterImport(preview);
-  const { progress, result, isRunning, errorMessage } = rosterImport;
+  const { hasStarted, isComplete, result, isRunning, errorMessage } = rosterImport;
   const guard = useDiscardGuard(isRunning);
 
-  if (progress === null) {
+  if (!hasStarted) {
     return (
       <RosterPreviewStep
         {...stepProps}
@@ -34,7 +34,7 @@ export function RosterImportFlow({ preview, onChooseFile, ...stepProps }: Roster
       />
     );
   }
-  if (progress === 1) {
+  if (isComplete) {
     return (
       <RosterResultStep {...stepProps} result={result} invalidCount={categories.invalid.count} />
     );
@@ -57,8 +57,7 @@ export function RosterImportFlow({ preview, onChooseFile, ...stepProps }: Roster
       footer={footer}
     >
       <ImportProgress
-        progress={progress}
-        savedCount={result.addedCount + result.changedCount + result.removedPlanCount}
+        result={result}
         totalCount={rosterImport.studentCount}
         isPaused={errorMessage !== null}
       />

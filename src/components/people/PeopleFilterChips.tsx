@@ -6,7 +6,7 @@ const FILTER_CHIPS: { filter: PeopleFilter; label: string }[] = [
   { filter: 'all', label: 'All' },
   { filter: 'student', label: 'Students' },
   { filter: 'scanner', label: 'Scanners' },
-  { filter: 'merchant', label: 'Shops' },
+  { filter: 'merchant', label: 'Merchants' },
   { filter: 'admin', label: 'Admins' },
   { filter: 'unregistered', label: 'No account' },
   { filter: 'pending', label: 'Waiting' },

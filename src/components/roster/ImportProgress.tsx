@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { RosterImportResult } from '@skaftin/domain/callables/roster';
 import { formatCount, formatQuantity } from '@skaftin/domain/money';
 import { spacing } from '@/constants/theme';
 import { Card } from '../ui/Card';
@@ -7,18 +8,15 @@ import { ResultView } from '../ui/ResultView';
 import { Text } from '../ui/Text';
 
 interface ImportProgressProps {
-  progress: number;
-  savedCount: number;
+  result: RosterImportResult;
   totalCount: number;
   isPaused: boolean;
 }
 
-export function ImportProgress({
-  progress,
-  savedCount,
-  totalCount,
-  isPaused,
-}: ImportProgressProps) {
+export function ImportProgress({ result, totalCount, isPaused }: ImportProgressProps) {
+  const { addedCount, changedCount, removedPlanCount, skipped } = result;
+  const processedCount = addedCount + changedCount + removedPlanCount + skipped.length;
+  const progress = processedCount / totalCount;
   return (
     <ResultView
       status="pending"
@@ -31,10 +29,10 @@ export function ImportProgress({
       <Card>
         <View style={styles.figures}>
           <Text variant="bodyStrong" isTabular>
-            {formatCount(savedCount)} of {formatQuantity(totalCount, 'student')}
+            {formatCount(processedCount)} of {formatQuantity(totalCount, 'student')}
           </Text>
           <Text color="textSecondary" isTabular>
-            {Math.round(progress * 100)}%
+            {Math.floor(progress * 100)}%
           </Text>
         </View>
         <ProgressBar

@@ -12,7 +12,7 @@ interface CategoryStyle {
 export const CATEGORY_STYLES: Record<PreviewCategory, CategoryStyle> = {
   invalid: {
     label: 'Invalid',
-    description: 'These rows will be skipped. Fix them and import the file again.',
+    description: 'These rows are skipped until you fix them.',
     icon: 'alert-circle-outline',
     tone: 'error',
   },
@@ -24,7 +24,7 @@ export const CATEGORY_STYLES: Record<PreviewCategory, CategoryStyle> = {
   },
   changed: {
     label: 'Changed',
-    description: 'These details will change. A replaced card stops working.',
+    description: 'These details will change. Old cards stop working.',
     icon: 'create-outline',
     tone: 'accent',
   },

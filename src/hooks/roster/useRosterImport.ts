@@ -63,8 +63,8 @@ export function useRosterImport({ categories, chunkIds, absentChunkIds }: Roster
   }
 
   return {
-    /** From 0 to 1, or `null` before the start. */
-    progress: requests.length === 0 ? null : results.length / requests.length,
+    hasStarted: requests.length > 0,
+    isComplete: requests.length > 0 && results.length === requests.length,
     result: results.reduce(addImportResults, EMPTY_IMPORT_RESULT),
     studentCount,
     isRunning,

@@ -99,6 +99,17 @@ test.each(['6.001E+11', '6,001E+11', '6E+11', '600,100,041,712'])(
   },
 );
 
+test.each(['lost', 'old 600100041712', '600100041712 (new)'])(
+  'refuses the note "%s" as a card code',
+  async (note) => {
+    const { errors } = await readStudents(CLEAN_CSV.replace('600100041712', note));
+
+    expect(errors).toEqual([
+      `2: "${note}" isn't a card code. Enter only the code, or leave the cell empty.`,
+    ]);
+  },
+);
+
 test.each([
   ['no content', '', "couldn't find the column headings"],
   ['another format', '%PDF-1.7\n\u0000\u0001', "couldn't find the column headings"],

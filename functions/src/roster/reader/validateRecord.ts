@@ -14,6 +14,8 @@ const MAX_QUOTED_LENGTH = 80;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
 const FORMATTED_NUMBER_PATTERN = /^\d+(([.,]\d+)+(E[+-]?\d+)?|E[+-]\d+)$/i;
 const NO_CARD_PATTERN = /^(n\/?a|none|null|[-–—]+)$/i;
+/** A word on its own, as in `lost` or `old 6001000417`. Importing it would revoke the real card. */
+const CARD_NOTE_PATTERN = /(^|[ (])[a-z]{3,}([ :)]|$)/i;
 
 const fileStudentSchema = object({
   studentNumber: studentNumberSchema,
@@ -68,6 +70,9 @@ function findCorruption(record: FileRecord, isCodePageWrong: boolean): string | 
   );
   if (formattedNumber) {
     return `${quoteValue(formattedNumber)} was reformatted as a number. Format the column as text and enter it again.`;
+  }
+  if (CARD_NOTE_PATTERN.test(values.cardCode) && !NO_CARD_PATTERN.test(values.cardCode)) {
+    return `${quoteValue(values.cardCode)} isn't a card code. Enter only the code, or leave the cell empty.`;
   }
   return null;
 }
