@@ -1,4 +1,5 @@
-export const DEV_PROJECT_ID = 'demo-skaftin';
+import { EMULATOR_PROJECT_ID, getCallableBasePath } from '@/test/fakes/emulatorProject';
+
 export const DEV_EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -32,9 +33,9 @@ export function getDevEmulatorAddress(
   const loopbackHost = platform === 'android' ? ANDROID_EMULATOR_HOST : LOOPBACK_HOST;
   const origin = `http://${isLoopback(hostUri) ? loopbackHost : getHostname(hostUri)}`;
   return {
-    projectId: DEV_PROJECT_ID,
+    projectId: EMULATOR_PROJECT_ID,
     authUrl: `${origin}:${DEV_EMULATOR_PORTS.auth}`,
     firestoreUrl: `${origin}:${DEV_EMULATOR_PORTS.firestore}`,
-    functionsUrl: `${origin}:${DEV_EMULATOR_PORTS.functions}/${DEV_PROJECT_ID}/us-central1`,
+    functionsUrl: `${origin}:${DEV_EMULATOR_PORTS.functions}${getCallableBasePath(EMULATOR_PROJECT_ID)}`,
   };
 }

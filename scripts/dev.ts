@@ -1,10 +1,12 @@
 import { getCampusDateTime, getTimestamp } from '@skaftin/domain/campusTime';
 import exitHook, { gracefulExit } from 'exit-hook';
+import QRCode from 'qrcode';
 
 import { DEV_EMULATOR_PORTS } from '@/dev/emulatorAddress';
-import { createDevDependencies, DEV_TIMEZONE, devClock } from '@/dev/functions/devDependencies';
+import { createDevDependencies, DEV_TIMEZONE } from '@/dev/functions/devDependencies';
 import { runJobScheduler } from '@/dev/functions/jobScheduler';
 import { seedCampus } from '@/dev/seed/seedCampus';
+import warmUpFunctions from '@/test/support/warmUpFunctions';
 
 import { createFunctionsSource } from './support/bundleFunctions';
 import {
@@ -15,7 +17,7 @@ import {
 } from './support/devConfiguration';
 import { assertPortIsFree } from './support/emulatorPorts';
 import { startEmulators } from './support/emulators';
-import { startExpoServer } from './support/expoServer';
+import { fetchExpoGoUrl, startExpoServer } from './support/expoServer';
 import { runScript } from './support/runScript';
 
 runScript(async () => {
@@ -36,9 +38,9 @@ runScript(async () => {
 
   console.log('Seeding the campus...');
   const { date } = getCampusDateTime(Date.now(), DEV_TIMEZONE);
-  devClock.setNow(getTimestamp({ date, time: CLOCK_START_TIME }, DEV_TIMEZONE));
   const dependencies = createDevDependencies();
-  await seedCampus(dependencies);
+  dependencies.clock.setNow(getTimestamp({ date, time: CLOCK_START_TIME }, DEV_TIMEZONE));
+  await Promise.all([seedCampus(dependencies), warmUpFunctions()]);
 
   const schedulerController = new AbortController();
   exitHook(() => schedulerController.abort());
@@ -52,6 +54,10 @@ runScript(async () => {
     flags: expoFlags,
   });
 
-  // In LAN mode Expo reads Ctrl+C as a key and exits, so no signal reaches this process.
+  if (expoHost === 'lan') {
+    const expoGoUrl = await fetchExpoGoUrl(expo.url);
+    console.log(await QRCode.toString(expoGoUrl, { type: 'terminal', small: true }), expoGoUrl);
+  }
+
   gracefulExit(await expo.waitForExit());
 });

@@ -1,12 +1,14 @@
-/** Renders the app icons and splash images from mark.svg: `npx tsx scripts/generateIcons.ts`. */
+/** Renders the app icons and splash images from mark.svg: `npm run icons`. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { lightTheme } from '../constants/theme';
+import { lightTheme } from '@/constants/theme';
 
-const IMAGE_DIRECTORY = path.join(__dirname, '..', 'assets', 'images');
+import { ROOT_DIRECTORY } from './support/paths';
+
+const IMAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/images');
 const CANVAS_SIZE = 1024;
 const MARK_SIZE = 96;
 const ICON_MARK_RATIO = 0.7;

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { execa } from 'execa';
+import { gracefulExit } from 'exit-hook';
 
 import { readLogTail } from './support/emulatorLog';
 import { ROOT_DIRECTORY } from './support/paths';
@@ -25,13 +26,10 @@ runScript(async () => {
     },
   );
 
-  const summary = await readTestSummary(resultsFile);
   const logTail = await readLogTail(emulators.logFile);
   if (jest.failed && logTail) {
     console.error(`\nEnd of the emulator log:\n${logTail}\n`);
   }
-  await emulators.stop();
-
-  console.log(summary);
-  process.exitCode = jest.failed ? jest.exitCode || 1 : 0;
+  console.log(await readTestSummary(resultsFile));
+  gracefulExit(jest.failed ? 1 : 0);
 });

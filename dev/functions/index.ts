@@ -1,6 +1,5 @@
-import { createFunctions } from '@/functions/src/createFunctions';
+import { createCallableRouter } from '@/test/fakes/callableRouter';
 
-import { createDevDependencies } from './devDependencies';
 import { panelFunctions } from './panelFunctions';
 
-module.exports = { ...createFunctions(createDevDependencies), ...panelFunctions };
+export const routeCallable = createCallableRouter(panelFunctions);

@@ -9,19 +9,20 @@ import type { DevRequests } from '../devCallables';
 import { MERCHANTS } from '../testLogins';
 import { callHandler } from './callHandler';
 import { getNextOccurrence } from './clockTargets';
-import { createDevDependencies, DEV_TIMEZONE, devClock } from './devDependencies';
+import { createDevDependencies, DEV_TIMEZONE } from './devDependencies';
 
 const CHARGE_AMOUNT_CENTS = 1250;
 
 async function formatClock() {
-  const { date, time } = getCampusDateTime(devClock.getNow(), DEV_TIMEZONE);
+  const { clock } = createDevDependencies();
+  const { date, time } = getCampusDateTime(clock.getNow(), DEV_TIMEZONE);
   return `${formatDate(date, 'EEE d MMM')}, ${time}`;
 }
 
 async function advanceClock({ target }: DevRequests['devAdvanceClock']) {
-  const { db } = createDevDependencies();
+  const { db, clock } = createDevDependencies();
   const [settings, mealWindows] = await Promise.all([readSettings(db), readQuery(db.mealWindows)]);
-  devClock.setNow(getNextOccurrence(target, devClock.getNow(), { settings, mealWindows }));
+  clock.setNow(getNextOccurrence(target, clock.getNow(), { settings, mealWindows }));
   return formatClock();
 }
 

@@ -1,36 +1,24 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { context } from 'esbuild';
-import { asyncExitHook } from 'exit-hook';
+import { build, context, type BuildOptions } from 'esbuild';
 
 import { dependencies } from '@/functions/package.json';
 
-import { ROOT_DIRECTORY } from './paths';
-
-// Inside the workspace, so that a bundle resolves the same packages as functions/lib does.
-const SOURCE_PARENT_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions/tmp');
-const DISPOSE_TIMEOUT_MS = 5_000;
+import { FUNCTIONS_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 interface BundleOptions {
   /** Absolute, or relative to the repository root, as is `outputDirectory`. */
   entryPoint: string;
   outputDirectory: string;
-  /** Rebuilds after every source change until `dispose` is called. */
+  /** Rebuilds after every source change until this process exits. */
   watch?: boolean;
 }
 
-export interface FunctionsBundle {
-  dispose: () => Promise<void>;
-}
-
-export interface FunctionsSource extends FunctionsBundle {
-  directory: string;
-}
-
 /** Writes `index.js` and its source map. The dependencies of functions/ stay external. */
-export async function bundleFunctions(options: BundleOptions): Promise<FunctionsBundle> {
-  const builder = await context({
+export async function bundleFunctions(options: BundleOptions): Promise<void> {
+  const buildOptions: BuildOptions = {
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints: [options.entryPoint],
     outfile: path.join(options.outputDirectory, 'index.js'),
@@ -41,38 +29,20 @@ export async function bundleFunctions(options: BundleOptions): Promise<Functions
     target: 'node20',
     sourcemap: true,
     logLevel: 'warning',
-  });
+  };
 
-  try {
-    await builder.rebuild();
-  } catch (error) {
-    await builder.dispose();
-    throw error;
-  }
-  await (options.watch ? builder.watch() : builder.dispose());
-  return { dispose: () => builder.dispose() };
+  await build(buildOptions);
+  if (options.watch) await (await context(buildOptions)).watch();
 }
 
-/** Bundles `entryPoint` into a new `functionsDirectory` for `startEmulators`, deleted on exit. */
-export async function createFunctionsSource(
-  options: Omit<BundleOptions, 'outputDirectory'>,
-): Promise<FunctionsSource> {
-  await mkdir(SOURCE_PARENT_DIRECTORY, { recursive: true });
-  const directory = await mkdtemp(path.join(SOURCE_PARENT_DIRECTORY, 'emulator-'));
-  const removeDirectory = () => rm(directory, { recursive: true, force: true });
-  const removeExitHook = asyncExitHook(removeDirectory, { wait: DISPOSE_TIMEOUT_MS });
-
+/** Bundles `entryPoint` into a temporary `functionsDirectory` for `startEmulators`. */
+export async function createFunctionsSource(options: Omit<BundleOptions, 'outputDirectory'>) {
+  // Inside the workspace, so that the bundle resolves the same packages as functions/lib does.
+  const directory = createTemporaryDirectory('emulator-', path.join(FUNCTIONS_DIRECTORY, 'tmp'));
   await writeFile(
     path.join(directory, 'package.json'),
     JSON.stringify({ private: true, main: 'index.js', dependencies }),
   );
-  const bundle = await bundleFunctions({ ...options, outputDirectory: directory });
-
-  async function dispose(): Promise<void> {
-    await bundle.dispose();
-    await removeDirectory();
-    removeExitHook();
-  }
-
-  return { directory, dispose };
+  await bundleFunctions({ ...options, outputDirectory: directory });
+  return { directory };
 }

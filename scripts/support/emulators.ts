@@ -6,12 +6,14 @@ import { execa, type ExecaChildProcess } from 'execa';
 import { asyncExitHook } from 'exit-hook';
 import waitFor from 'p-wait-for';
 
+import { EMULATOR_PROJECT_ID } from '@/test/fakes/emulatorProject';
+
 import { createOfflineCliEnvironment, writeEmulatorConfig } from './emulatorConfig';
 import { READY_LOG_TEXT, readLogTail } from './emulatorLog';
 import { resolveEmulatorPorts, type EmulatorPorts } from './emulatorPorts';
 import { checkPrerequisites } from './prerequisites';
 
-export const EMULATOR_PROJECT_ID = 'demo-skaftin';
+export { EMULATOR_PROJECT_ID };
 
 // The first start on a machine includes the CLI's download of the Firestore emulator.
 const START_TIMEOUT_MS = 300_000;
@@ -22,7 +24,7 @@ const LOAD_FAILURE_LOG_TEXT = 'Failed to load function definition';
 // standard input closes. No emulator outlives this process, even if it is killed with SIGKILL.
 const WAIT_FOR_STDIN_COMMAND = 'node -e "process.stdin.resume()"';
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   /** The address that Auth, Firestore and Functions listen on. */
   host: string;
   /** Fixed ports. Every emulator that is left out gets a free port. */
@@ -32,16 +34,14 @@ export interface EmulatorOptions {
   environment?: Record<string, string>;
 }
 
-export interface Emulators {
-  ports: EmulatorPorts;
+interface Emulators {
   /** The variables that point the Admin SDK and the tests at these emulators. */
   environment: Record<string, string>;
-  /** Holds the output of the emulators and the functions until `stop` deletes it. */
+  /** Holds the output of the emulators and the functions until this process exits. */
   logFile: string;
-  stop: () => Promise<void>;
 }
 
-/** Starts the Auth, Firestore and Functions emulators. They also stop on SIGINT and SIGTERM. */
+/** Starts the Auth, Firestore and Functions emulators. They stop when this process exits. */
 export async function startEmulators(options: EmulatorOptions): Promise<Emulators> {
   const { host, functionsDirectory } = options;
   await checkPrerequisites();
@@ -78,7 +78,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   }
   cli.once('exit', reportUnexpectedExit);
 
-  return { ports, environment, logFile, stop };
+  return { environment, logFile };
 }
 
 function getSharedEnvironment(host: string, ports: EmulatorPorts, logFile: string) {
@@ -91,6 +91,7 @@ function getSharedEnvironment(host: string, ports: EmulatorPorts, logFile: strin
     // The Functions emulator starts one process for each concurrent call, up to this limit.
     FUNCTIONS_EMULATOR_PARALLEL: '4',
     EMULATOR_LOG_FILE: logFile,
+    EMULATOR_CLOCK_DIRECTORY: path.join(path.dirname(logFile), 'clocks'),
     METADATA_SERVER_DETECTION: 'none',
   };
 }

@@ -18,7 +18,7 @@ interface ExpoServerOptions {
   flags?: string[];
 }
 
-/** Serves the dev entry, and resolves once Metro answers. It also stops on SIGINT and SIGTERM. */
+/** Serves the dev entry, and resolves once Metro answers. It stops when this process exits. */
 export async function startExpoServer({
   host,
   port,
@@ -35,8 +35,7 @@ export async function startExpoServer({
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_METRO_LAZY: '1',
       // Even offline, Expo otherwise downloads React Native DevTools and announces itself over mDNS.
-      // Headless mode has no QR code, which a phone on the LAN needs.
-      ...(host === 'localhost' && { EXPO_UNSTABLE_HEADLESS: '1' }),
+      EXPO_UNSTABLE_HEADLESS: '1',
       ...(!isInteractive && { CI: '1' }),
     },
     preferLocal: true,
@@ -60,7 +59,14 @@ export async function startExpoServer({
   asyncExitHook(stop, { wait: STOP_TIMEOUT_MS });
   await waitFor(isReady, { interval: 250, timeout: START_TIMEOUT_MS });
 
-  return { url, stop, waitForExit: async () => (await expo).exitCode };
+  return { url, waitForExit: async () => (await expo).exitCode };
+}
+
+/** Returns the `exp://` URL that opens the app in Expo Go. Headless mode does not print it. */
+export async function fetchExpoGoUrl(serverUrl: string): Promise<string> {
+  const response = await fetch(`${serverUrl}/_expo/open?platform=ios`);
+  const { url }: { url: string } = await response.json();
+  return url;
 }
 
 /** Builds the browser bundle before a page asks for it, and throws Metro's message if it fails. */

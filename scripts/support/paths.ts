@@ -1,3 +1,4 @@
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions');

@@ -12,9 +12,12 @@ export async function checkPrerequisites(): Promise<void> {
     problems.push(`Node.js ${engines.node} is required, found ${process.versions.node}.`);
   }
   // Run it instead of searching PATH: macOS ships a `java` stub that fails without a JDK.
+  // The minimum version depends on the Firebase CLI, which reports an outdated one itself.
   const java = await execa('java', ['-version'], { reject: false });
   if (java.failed) {
-    problems.push('Java was not found on PATH. The Firestore emulator needs JDK 17 or newer.');
+    problems.push(
+      'Java was not found on PATH. Install JDK 21 or newer (Firebase CLI 14 also accepts 17).',
+    );
   }
   if (!(await which('firebase', { nothrow: true }))) {
     problems.push(

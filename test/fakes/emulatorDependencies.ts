@@ -5,9 +5,8 @@ import { createPasswordVerifier } from '@/functions/src/accounts/passwordVerifie
 import { createDatabase } from '@/functions/src/database/database';
 import type { Clock, Dependencies } from '@/functions/src/dependencies';
 import { ManualPayoutProvider } from '@/functions/src/withdrawals/manualPayoutProvider';
-
-/** The Auth emulator serves clients from this one project, whatever their Firestore project. */
-export const AUTH_PROJECT_ID = 'demo-skaftin';
+import { EMULATOR_PROJECT_ID } from './emulatorProject';
+import { createFileClock, getClockFilePath } from './fileClock';
 
 const EMULATOR_ENCRYPTION_KEY = Buffer.alloc(32, 'emulator').toString('base64');
 
@@ -25,11 +24,17 @@ export function createEmulatorDependencies({ projectId, clock }: EmulatorOptions
   const db = createDatabase(getFirestore(getAdminApp(projectId)));
   return {
     db,
-    auth: getAuth(getAdminApp(AUTH_PROJECT_ID)),
+    auth: getAuth(getAdminApp(EMULATOR_PROJECT_ID)),
     clock,
     verifyPassword: createPasswordVerifier(authApiUrl, 'emulator'),
     payoutProvider: new ManualPayoutProvider(db, EMULATOR_ENCRYPTION_KEY),
   };
+}
+
+/** Uses the clock that every process shares for `projectId`. */
+export function createProjectDependencies(projectId: string) {
+  const clock = createFileClock(getClockFilePath(projectId));
+  return { ...createEmulatorDependencies({ projectId, clock }), clock };
 }
 
 function getAdminApp(projectId: string): App {

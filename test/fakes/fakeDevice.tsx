@@ -69,7 +69,6 @@ export function createFakeDevice() {
     isBrightnessMaximised: () => isBrightnessMaximised,
     isKeptAwake: () => isKeptAwake,
     getOpenedSettingsCount: () => openedSettingsCount,
-    isOnline: () => isOnline,
     /** Changes what the device reports; it does not block requests. */
     setOnline(value: boolean) {
       isOnline = value;

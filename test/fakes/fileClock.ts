@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import type { AdjustableClock } from './manualClock';
 
 export function getClockFilePath(projectId: string): string {
-  return join(tmpdir(), 'skaftin-clocks', projectId);
+  return join(process.env.EMULATOR_CLOCK_DIRECTORY ?? join(tmpdir(), 'skaftin-clocks'), projectId);
 }
 
 /** A running clock whose offset is stored in `filePath`, so that emulator processes share it. */

@@ -14,8 +14,8 @@ import { App } from '@/app/app';
 import type { StorageService } from '@/src/services/device/storage';
 import { createServices } from '@/src/services/services';
 
+import { getCallableBasePath } from '../fakes/emulatorProject';
 import type { FakeDevice } from '../fakes/fakeDevice';
-import { getCallableBasePath } from './emulatorHosts';
 import type { EmulatorNetwork } from './emulatorNetwork';
 
 // Firestore logs each lost connection. Its errors still reach the app's callbacks.

@@ -22,7 +22,4 @@ export function getEmulatorLogFile(): string {
   return getVariable('EMULATOR_LOG_FILE');
 }
 
-/** Returns the Functions emulator path under which the callables of `projectId` are served. */
-export function getCallableBasePath(projectId: string): string {
-  return `/${getVariable('GCLOUD_PROJECT')}/us-central1/routeCallable/${projectId}`;
-}
+export { getCallableBasePath } from '../fakes/emulatorProject';

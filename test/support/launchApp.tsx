@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { CallableName } from '@skaftin/domain/callables';
 import { act } from '@testing-library/react-native';
 
+import { getCallableBasePath } from '../fakes/emulatorProject';
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
 import type { Campus } from '../fixtures/campus';
 import { startAppProcess, type Credentials } from './appProcess';
 import { registerCleanup } from './cleanup';
-import { getCallableBasePath } from './emulatorHosts';
 import { startEmulatorNetwork } from './emulatorNetwork';
 
 interface LaunchOptions {
@@ -41,7 +41,7 @@ export async function launchApp({ projectId }: Campus, options: LaunchOptions = 
 
   return {
     device,
-    /** This phone's queries. Testing Library's `screen` is that of the last phone to start. */
+    /** This phone's queries. Only the last phone to start has `screen` and receives events. */
     get screen() {
       return appProcess.screen;
     },

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { AUTOMATION_PARAMETER, type AutomationSettings } from '@/dev/automation/automationSettings';
+import { getCallableBasePath } from '@/test/fakes/emulatorProject';
 import type { Account } from '@/test/fixtures/accounts';
 import type { Campus } from '@/test/fixtures/campus';
-import { getCallableBasePath, getEmulatorHosts } from '@/test/support/emulatorHosts';
+import { getEmulatorHosts } from '@/test/support/emulatorHosts';
 
 const PRESSABLE_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] as const;
 

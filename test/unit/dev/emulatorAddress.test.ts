@@ -13,6 +13,6 @@ test.each([
     projectId: 'demo-skaftin',
     authUrl: `http://${host}:9099`,
     firestoreUrl: `http://${host}:8080`,
-    functionsUrl: `http://${host}:5001/demo-skaftin/us-central1`,
+    functionsUrl: `http://${host}:5001/demo-skaftin/us-central1/routeCallable/demo-skaftin`,
   });
 });
