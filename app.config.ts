@@ -7,6 +7,8 @@ import { darkTheme, lightTheme } from './constants/theme';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'za.co.skaftin.app';
+// The app stores require a higher number for each upload.
+const BUILD_NUMBER = 1;
 const CAMERA_USAGE = 'Skaftin uses the camera to scan entry codes, shop codes and student cards.';
 const FACE_ID_USAGE = 'Skaftin uses Face ID to confirm your payments.';
 
@@ -33,10 +35,12 @@ export function createAppConfig(imageDirectory: string): ExpoConfig {
     icon: `${imageDirectory}/icon.png`,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
       // A backup would copy the Firebase session in AsyncStorage to another phone.
       allowBackup: false,
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,

@@ -9,7 +9,7 @@ import type { Dependencies } from './dependencies';
 import { handlers } from './handlers';
 import { scheduledJobs } from './scheduledJobs';
 
-export interface DeploymentOptions {
+interface DeploymentOptions {
   /** Applies to every callable. */
   callable?: CallableOptions;
   /** Applies in addition to the callables in `LATENCY_CRITICAL_NAMES`. */
@@ -26,6 +26,8 @@ const LATENCY_CRITICAL_NAMES: readonly string[] = [
   'approvePayment',
 ] satisfies CallableName[];
 
+// These serve up to 80 requests at once, and the SDKs alone take half of the default 256 MiB.
+const LATENCY_CRITICAL_OPTIONS = { memory: '512MiB' } as const;
 export const BULK_OPTIONS = {
   memory: '2GiB',
   concurrency: 2,
@@ -62,7 +64,8 @@ export function createFunctions(
 
 function getCallableOptions(name: string, options: DeploymentOptions): CallableOptions {
   if (isBulkCallable(name)) return { ...options.callable, ...BULK_OPTIONS };
-  if (LATENCY_CRITICAL_NAMES.includes(name))
-    return { ...options.callable, ...options.latencyCritical };
+  if (LATENCY_CRITICAL_NAMES.includes(name)) {
+    return { ...options.callable, ...LATENCY_CRITICAL_OPTIONS, ...options.latencyCritical };
+  }
   return { ...options.callable };
 }
