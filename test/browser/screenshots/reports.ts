@@ -135,6 +135,7 @@ test('books that need attention', async ({ page }) => {
   await capture(page, 'admin-reconciliation-mismatch');
   await pressControl(page, 'Back');
   await waitForText(page, 'Checked at');
+  await page.getByText("Books don't balance").first().scrollIntoViewIfNeeded();
   await capture(page, 'admin-home-mismatch');
   await pressControl(page, 'Reports');
   await waitForText(page, 'The books are out by');
