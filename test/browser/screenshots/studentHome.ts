@@ -14,7 +14,7 @@ test('student home: loading', async ({ page }) => {
   const releaseServerTime = await delayRequests(page, 'getServerTime');
   await openApp(page, campus, await createStudent(campus));
   await page.waitForFunction(() => {
-    const savedText = JSON.stringify(localStorage);
+    const savedText = JSON.stringify(sessionStorage);
     return savedText.includes('mealWindows') && savedText.includes('cutoffTime');
   });
   await delayRequests(page, 'firestore');
