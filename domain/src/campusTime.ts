@@ -1,4 +1,6 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { format } from 'date-fns/format';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 /** Milliseconds since the Unix epoch. */
 export type EpochMs = number;
@@ -20,7 +22,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export function getCampusDateTime(timestamp: EpochMs, timezone: string): CampusDateTime {
-  const text = formatInTimeZone(timestamp, timezone, 'yyyy-MM-dd HH:mm');
+  const text = formatInTimezone(timestamp, timezone, 'yyyy-MM-dd HH:mm');
   return { date: text.slice(0, 10), time: text.slice(11) };
 }
 
@@ -63,7 +65,7 @@ export function addMonths(month: CampusMonth, monthCount: number): CampusMonth {
 
 /** Formats `date` with a date-fns `pattern`, such as `EEEE d MMMM`. */
 export function formatDate(date: CampusDate, pattern: string): string {
-  return formatInTimeZone(Date.parse(date), 'UTC', pattern);
+  return formatInTimezone(Date.parse(date), 'UTC', pattern);
 }
 
 /** Returns `Today`, `Yesterday`, `Mon 15 Feb`, or `15 Feb 2026` for another year than `today`'s. */
@@ -76,5 +78,10 @@ export function formatRelativeDate(date: CampusDate, today: CampusDate): string 
 
 /** Formats `timestamp` as `16 Feb, 12:41`. */
 export function formatTimestamp(timestamp: EpochMs, timezone: string): string {
-  return formatInTimeZone(timestamp, timezone, 'd MMM, HH:mm');
+  return formatInTimezone(timestamp, timezone, 'd MMM, HH:mm');
+}
+
+// date-fns-tz has this function too, but its version puts all of date-fns in the app's bundle.
+function formatInTimezone(timestamp: EpochMs, timezone: string, pattern: string): string {
+  return format(toZonedTime(timestamp, timezone), pattern);
 }
