@@ -30,7 +30,7 @@ export function VoucherCard({ day, request, cancellation }: VoucherCardProps) {
   const countdown = (action === 'request' || action === 'cancel') && (
     <CutoffCountdown cutoffAt={getTimestamp({ date: dateTime.date, time: cutoffTime }, timezone)} />
   );
-  const deadlineText = `${action === 'cancel' ? 'You can cancel' : 'Request'} before ${cutoffTime}`;
+  const deadlineText = `${action === 'cancel' ? 'Cancel' : 'Request'} before ${cutoffTime}`;
   const isCountdownInline = countdown && !summary.badge && !isNarrow && !isLargeText;
 
   return (
