@@ -20,6 +20,9 @@ export type Unsubscribe = () => void;
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
+/** Restarting a healthy connection also yields a cached snapshot, which the server soon confirms. */
+const CONFIRMATION_TIMEOUT_MS = 3000;
+
 /** The server alone defines the shape of a document, so it is trusted to be `Data`. */
 export function getCollection<Data>(firestore: Firestore, name: string) {
   return collection(firestore, name) as CollectionReference<Data>;
@@ -33,34 +36,56 @@ export function subscribeToDocument<Data>(
   reference: DocumentReference<Data>,
   observer: Observer<Data | null>,
 ): Unsubscribe {
-  return onSnapshot(reference, LISTEN_OPTIONS, {
-    next: (snapshot) => notifyObserver(observer, snapshot.data() ?? null, snapshot.metadata),
-    error: (error) => observer.onError(error),
-  });
+  return subscribeToConfirmedData(observer, (onResult, error) =>
+    onSnapshot(reference, LISTEN_OPTIONS, {
+      next: (snapshot) => onResult(snapshot.data() ?? null, snapshot.metadata),
+      error,
+    }),
+  );
 }
 
 export function subscribeToQuery<Data>(
   query: Query<Data>,
   observer: Observer<Data[]>,
 ): Unsubscribe {
-  return onSnapshot(query, LISTEN_OPTIONS, {
-    next: ({ docs, metadata }) => {
-      notifyObserver(
-        observer,
-        docs.map((document) => document.data()),
-        metadata,
-      );
-    },
-    error: (error) => observer.onError(error),
-  });
+  return subscribeToConfirmedData(observer, (onResult, error) =>
+    onSnapshot(query, LISTEN_OPTIONS, {
+      next({ docs, metadata }) {
+        const documents = docs.map((document) => document.data());
+        onResult(documents, metadata);
+      },
+      error,
+    }),
+  );
 }
 
 /** Offline, Firestore answers from a cache that may be empty, so such a result is withheld. */
-function notifyObserver<Data>(
+function subscribeToConfirmedData<Data>(
   observer: Observer<Data>,
-  data: Data,
-  { fromCache }: { fromCache: boolean },
-): void {
-  if (fromCache) observer.onError(new ConnectionError('the snapshot is from the local cache'));
-  else observer.onData(data);
+  subscribe: (
+    onResult: (data: Data, metadata: { fromCache: boolean }) => void,
+    onError: (error: Error) => void,
+  ) => Unsubscribe,
+): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function reportError(error: Error) {
+    clearTimeout(timer);
+    observer.onError(error);
+  }
+
+  const unsubscribe = subscribe((data, { fromCache }) => {
+    clearTimeout(timer);
+    if (fromCache) {
+      const error = new ConnectionError('the snapshot is from the local cache');
+      timer = setTimeout(() => reportError(error), CONFIRMATION_TIMEOUT_MS);
+    } else {
+      observer.onData(data);
+    }
+  }, reportError);
+
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
 }
