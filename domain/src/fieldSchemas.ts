@@ -57,6 +57,8 @@ export function createTextSchema(requiredMessage: string, maxLength: number) {
 export const fullNameSchema = createTextSchema('Enter a full name.', 80);
 
 function isCalendarDate(text: string): boolean {
+  // `Date` also accepts a signed six-digit year, which would break the string order of dates.
+  if (!/^\d{4}-/.test(text)) return false;
   const timestamp = Date.parse(text);
   return !Number.isNaN(timestamp) && new Date(timestamp).toISOString().slice(0, 10) === text;
 }
