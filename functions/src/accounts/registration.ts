@@ -60,7 +60,8 @@ export const confirmRegistration: Handler<'confirmRegistration'> = async (
     const { user } = await readDocuments(context, { user: db.users.doc(callerId) });
     if (!user) throw new RefusalError('not_registered', 'the caller has no users document');
 
-    const searchTerms = createUserSearchTerms({ ...user, email });
+    const searchTerms =
+      email === user.email ? user.searchTerms : createUserSearchTerms({ ...user, email });
     await linkByVerifiedEmail(context, { ...user, email }, dateTime.date);
     transaction.update(db.users.doc(callerId), { email, emailVerified: true, searchTerms });
   });
