@@ -45,6 +45,11 @@ export async function pressControl(page: Page, name: string | RegExp) {
     .click();
 }
 
+/** Replaces the text of the visible field labelled `label`. */
+export async function fillField(page: Page, label: string, text: string) {
+  await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+}
+
 /** Ignores the text of screens that are mounted but hidden. */
 export async function waitForText(page: Page, text: string | RegExp) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { test as baseTest, expect } from '@playwright/test';
 
 import { openApp } from './app';
@@ -20,11 +22,11 @@ export const test = baseTest.extend({
     await runTest(context);
   },
 
-  /** `openPhone(campus, account)` opens the app in a separate browser, with the real CameraView. */
+  /** `openPhone(campus, account?)` opens the app in a separate browser, with the real CameraView. */
   async openPhone({ launchOptions, browserErrors }, runTest, testInfo) {
     const phones = [];
     await runTest(async (campus, account) => {
-      const phone = await launchPhone(launchOptions, testInfo.outputPath(`${account.id}.mjpeg`));
+      const phone = await launchPhone(launchOptions, testInfo.outputPath(`${randomUUID()}.mjpeg`));
       phones.push(phone);
       await monitorErrors(phone.page.context(), browserErrors);
       await phone.page.addInitScript(installTimeoutGate);
