@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { MEALS, type Meal } from './campus';
 import type { CampusDate, CampusMonth, EpochMs } from './campusTime';
 import type { Wallet } from './ledger';
@@ -64,10 +65,6 @@ export interface Reconciliation<Mismatch = ComparedWallet> {
   mismatches: Mismatch[];
   /** The sum of the ledger entries whose wallet document is missing. */
   orphanedCents: number;
-}
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 export function getAdmissionTotal(counts: Partial<Record<Meal, number>>): number {

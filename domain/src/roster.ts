@@ -1,3 +1,4 @@
+import type { User } from './accounts';
 import type { CampusDate } from './campusTime';
 
 export const MAX_ROSTER_ROW_COUNT = 100_000;
@@ -31,6 +32,11 @@ export interface Card {
 
 export function isLinkable(row: RosterRow, today: CampusDate): boolean {
   return row.userId === null && (row.unlinkedDate === null || row.unlinkedDate < today);
+}
+
+/** Only such an account can be linked to a roster row. */
+export function isVerifiedStudent(user: User): boolean {
+  return user.role === 'student' && user.emailVerified;
 }
 
 export const EDITABLE_FIELDS = [

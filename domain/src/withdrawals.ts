@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { EpochMs } from './campusTime';
 
 export const MIN_WITHDRAWAL_CENTS = 5000;
@@ -52,6 +53,6 @@ export interface PayoutBatch extends PayoutTotals {
 export function getPayoutTotals(withdrawals: Withdrawal[]): PayoutTotals {
   return {
     withdrawalCount: withdrawals.length,
-    totalCents: withdrawals.reduce((sum, { amountCents }) => sum + amountCents, 0),
+    totalCents: sumBy(withdrawals, ({ amountCents }) => amountCents),
   };
 }

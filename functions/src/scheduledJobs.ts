@@ -1,6 +1,6 @@
 import { accountJobs } from './accounts/accountJobs';
+import { ledgerJobs } from './ledger/ledgerJobs';
 import { paymentJobs } from './payments/paymentJobs';
-import { reportJobs } from './reports/reportJobs';
 import { withdrawalJobs } from './withdrawals/withdrawalJobs';
 
-export const scheduledJobs = { ...accountJobs, ...paymentJobs, ...reportJobs, ...withdrawalJobs };
+export const scheduledJobs = { ...accountJobs, ...paymentJobs, ...ledgerJobs, ...withdrawalJobs };

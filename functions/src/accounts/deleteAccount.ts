@@ -4,7 +4,7 @@ import type { RosterRow } from '@skaftin/domain/roster';
 import { requireIdentity } from '../calls/authorisation';
 import type { Handler, Identity } from '../calls/handler';
 import { validateRequest } from '../calls/validateRequest';
-import { readDocuments } from '../database/readDocuments';
+import { readDocuments, readQuery } from '../database/readDocuments';
 import type { TransactionContext } from '../database/transactionContext';
 import { getWalletReference } from '../ledger/ledgerReads';
 import { debitWallet } from '../ledger/posting';
@@ -69,10 +69,10 @@ async function closeAccount(context: TransactionContext, user: User): Promise<vo
     .where(user.role === 'merchant' ? 'merchantId' : 'studentId', '==', user.id)
     .where('status', '==', 'pending');
   const charges = await transaction.get(pendingCharges.limit(MAX_CANCELLED_CHARGE_COUNT));
-  const linkedRows = await transaction.get(db.roster.where('userId', '==', user.id).limit(1));
+  const [row] = await readQuery(db.roster.where('userId', '==', user.id).limit(1), transaction);
 
   for (const charge of charges.docs) transaction.update(charge.ref, { status: 'cancelled' });
-  for (const row of linkedRows.docs) await freeRosterRow(context, row.data());
+  if (row) await freeRosterRow(context, row);
   transaction.delete(db.users.doc(user.id));
   transaction.delete(db.studentProfiles.doc(user.id));
   transaction.delete(db.bankAccounts.doc(user.id));

@@ -1,9 +1,10 @@
 import { DAY_MS } from '@skaftin/domain/campusTime';
-import { Timestamp, type DocumentData, type Query } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
+import { awaitAllTasks } from '../awaitAllTasks';
+import { updateDocuments } from '../database/pagedQueries';
 import { readQuery } from '../database/readDocuments';
 import type { Dependencies } from '../dependencies';
 import { getDeletionCollection, type DeletionRecord } from './deletionRecord';
-import { forEachPage } from './forEachPage';
 import { ignoreUserNotFound } from './ignoreUserNotFound';
 
 const COMPLETED_RECORD_TTL_MS = 30 * DAY_MS;
@@ -34,19 +35,8 @@ export async function completeDeletion(
 export async function resumeDeletions(dependencies: Dependencies): Promise<void> {
   const incompleteRecords = getDeletionCollection(dependencies.db).where('isComplete', '==', false);
   const records = await readQuery(incompleteRecords.limit(MAX_RESUMED_DELETION_COUNT));
-  const results = await Promise.allSettled(
+  await awaitAllTasks(
     records.map((record) => completeDeletion(dependencies, record)),
+    'deletions',
   );
-  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${records.length} deletions failed`);
-  }
-}
-
-function updateDocuments(query: Query, fields: DocumentData): Promise<void> {
-  return forEachPage(query, (documents) => {
-    const batch = query.firestore.batch();
-    for (const document of documents) batch.update(document.ref, fields);
-    return batch.commit();
-  });
 }

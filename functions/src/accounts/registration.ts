@@ -5,8 +5,9 @@ import type { Handler, Identity } from '../calls/handler';
 import { validateRequest } from '../calls/validateRequest';
 import { readDocuments } from '../database/readDocuments';
 import { openWallet } from '../ledger/posting';
+import { linkRosterRow } from '../roster/rosterWrites';
 import { getDeletionCollection } from './deletionRecord';
-import { linkByVerifiedEmail } from './rosterLinking';
+import { findLinkableRow } from './rosterLinking';
 import { createUserDocument, createUserSearchTerms } from './userDocument';
 
 /** Creates the caller's `users` document and wallet. A repeated call keeps the first details. */
@@ -60,10 +61,12 @@ export const confirmRegistration: Handler<'confirmRegistration'> = async (
     const { user } = await readDocuments(context, { user: db.users.doc(callerId) });
     if (!user) throw new RefusalError('not_registered', 'the caller has no users document');
 
-    const searchTerms =
-      email === user.email ? user.searchTerms : createUserSearchTerms({ ...user, email });
-    await linkByVerifiedEmail(context, { ...user, email }, dateTime.date);
+    const verifiedUser = { ...user, email, emailVerified: true };
+    const row = await findLinkableRow(context, verifiedUser, dateTime.date);
+
+    const searchTerms = createUserSearchTerms(verifiedUser);
     transaction.update(db.users.doc(callerId), { email, emailVerified: true, searchTerms });
+    if (row) linkRosterRow(context, row, verifiedUser);
   });
   return {};
 };

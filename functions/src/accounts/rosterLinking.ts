@@ -1,29 +1,33 @@
 import type { User } from '@skaftin/domain/accounts';
 import { addDays, getCampusDateTime, type CampusDate } from '@skaftin/domain/campusTime';
-import { isLinkable } from '@skaftin/domain/roster';
+import { isLinkable, isVerifiedStudent, type RosterRow } from '@skaftin/domain/roster';
+import { readPages } from '../database/pagedQueries';
+import { readDocuments, readQuery } from '../database/readDocuments';
 import type { TransactionContext } from '../database/transactionContext';
 import type { Dependencies } from '../dependencies';
-import { linkRosterRow } from '../roster/rosterWrites';
+import { getRosterEmailReference, linkRosterRow } from '../roster/rosterWrites';
 import { getTimezone } from '../settings/campusConfiguration';
-import { forEachPage } from './forEachPage';
 
 /** Covers missed runs of `linkFreedRosterRows`. */
 const LOOKBACK_DAY_COUNT = 7;
 
-/** Links an unlinked student to the linkable row with `user.email`, which must be verified. */
-export async function linkByVerifiedEmail(
+/** Returns the row with `user.email`, or `null` unless the row and `user` can both be linked. */
+export async function findLinkableRow(
   context: TransactionContext,
   user: User,
   today: CampusDate,
-): Promise<void> {
-  if (user.role !== 'student') return;
-  const { db, transaction } = context;
-  const [profile, rows] = await Promise.all([
-    transaction.get(db.studentProfiles.doc(user.id)),
-    transaction.get(db.roster.where('email', '==', user.email).limit(1)),
-  ]);
-  const row = rows.docs[0]?.data();
-  if (!profile.exists && row && isLinkable(row, today)) linkRosterRow(context, row, user.id);
+): Promise<RosterRow | null> {
+  if (!isVerifiedStudent(user)) return null;
+
+  const { db } = context;
+  const { profile, rosterEmail } = await readDocuments(context, {
+    profile: db.studentProfiles.doc(user.id),
+    rosterEmail: getRosterEmailReference(db, user.email),
+  });
+  if (profile || !rosterEmail) return null;
+
+  const { row } = await readDocuments(context, { row: db.roster.doc(rosterEmail.studentNumber) });
+  return row && isLinkable(row, today) ? row : null;
 }
 
 /** Links the students who registered again on the date on which they deleted an account. */
@@ -34,14 +38,26 @@ export async function linkFreedRosterRows({ db, clock }: Dependencies): Promise<
     .where('unlinkedDate', '>=', addDays(today, -LOOKBACK_DAY_COUNT))
     .orderBy('unlinkedDate');
 
-  await forEachPage(freedRows, async (documents) => {
+  for await (const documents of readPages(freedRows)) {
     const rows = documents.map((document) => document.data());
     for (const { email } of rows.filter((row) => isLinkable(row, today))) {
-      const verifiedUsers = db.users.where('email', '==', email).where('emailVerified', '==', true);
-      await db.firestore.runTransaction(async (transaction) => {
-        const [user] = (await transaction.get(verifiedUsers.limit(1))).docs;
-        if (user) await linkByVerifiedEmail({ db, transaction, now }, user.data(), today);
-      });
+      await db.firestore.runTransaction((transaction) =>
+        linkAccountByEmail({ db, transaction, now }, email, today),
+      );
     }
-  });
+  }
+}
+
+async function linkAccountByEmail(
+  context: TransactionContext,
+  email: string,
+  today: CampusDate,
+): Promise<void> {
+  const { db, transaction } = context;
+  const verifiedUsers = db.users.where('email', '==', email).where('emailVerified', '==', true);
+  const [user] = await readQuery(verifiedUsers.limit(1), transaction);
+  if (!user) return;
+
+  const row = await findLinkableRow(context, user, today);
+  if (row) linkRosterRow(context, row, user);
 }

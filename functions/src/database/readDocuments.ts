@@ -3,6 +3,7 @@ import type {
   DocumentReference,
   DocumentSnapshot,
   Query,
+  Transaction,
 } from 'firebase-admin/firestore';
 import type { TransactionContext } from './transactionContext';
 
@@ -12,10 +13,13 @@ export interface ReadableReference<Data> {
   get(): Promise<Pick<DocumentSnapshot<Data>, 'data'>>;
 }
 
-export type References = Record<string, ReadableReference<unknown>>;
+/** A `null` reference is not read, and yields `null` as a missing document does. */
+export type References = Record<string, ReadableReference<unknown> | null>;
 
 export type Documents<Batch extends References> = {
-  [Key in keyof Batch]: Batch[Key] extends ReadableReference<infer Data> ? Data | null : never;
+  [Key in keyof Batch]: Batch[Key] extends ReadableReference<infer Data> | null
+    ? Data | null
+    : never;
 };
 
 type Reader = Pick<TransactionContext, 'db'> & Partial<Pick<TransactionContext, 'transaction'>>;
@@ -30,14 +34,23 @@ export async function readDocuments<Batch extends References, Extra extends Refe
   extraReferences?: Extra,
 ): Promise<Documents<Batch> & Documents<Extra>> {
   const entries = Object.entries({ ...references, ...extraReferences });
-  const documentReferences = entries.map(([, { path }]) => db.firestore.doc(path));
+  const documentReferences = entries.flatMap(([, reference]) =>
+    reference ? db.firestore.doc(reference.path) : [],
+  );
   const snapshots = await (transaction ?? db.firestore).getAll(...documentReferences);
-  const documents = entries.map(([key], index) => [key, snapshots[index]?.data() ?? null]);
+  const dataByPath = new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
+  const documents = entries.map(([key, reference]) => [
+    key,
+    (reference && dataByPath.get(reference.path)) ?? null,
+  ]);
   return Object.fromEntries(documents);
 }
 
-export async function readQuery<Data>(query: Query<Data>): Promise<Data[]> {
-  const snapshot = await query.get();
+export async function readQuery<Data>(
+  query: Query<Data>,
+  transaction?: Transaction,
+): Promise<Data[]> {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map((document) => document.data());
 }
 

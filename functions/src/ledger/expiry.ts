@@ -7,14 +7,14 @@ import {
   type EpochMs,
 } from '@skaftin/domain/campusTime';
 import type { LedgerEntry } from '@skaftin/domain/ledger';
-import { sumBy } from '@skaftin/domain/reports';
-import { forEachPage } from '../accounts/forEachPage';
+import { chunk } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { getCollection } from '../database/database';
 import { mapConcurrently } from '../database/mapConcurrently';
+import { readPages } from '../database/pagedQueries';
 import { readDocuments, readQuery } from '../database/readDocuments';
 import type { Dependencies } from '../dependencies';
-import { getWalletCollection } from './ledgerCollections';
-import { getWalletReference, queryLedgerEntries, requireWallet } from './ledgerReads';
+import { getWalletReference, queryLedgerEntries, queryWallets, requireWallet } from './ledgerReads';
 import { debitWallet } from './posting';
 
 /** Firestore's limit on the values of an `in` filter. */
@@ -39,14 +39,15 @@ export async function expireBalances(dependencies: Dependencies): Promise<void> 
   const runReference = getCollection<ExpiryRun>(db.firestore, 'expiryRuns').doc(monthEnd.month);
   if ((await runReference.get()).exists) return;
 
-  await forEachPage(getWalletCollection(db).where('ownerRole', '==', 'student'), (wallets) => {
+  for await (const wallets of readPages(queryWallets(db).where('ownerRole', '==', 'student'))) {
     const walletIds = wallets
       .filter((wallet) => wallet.data().balanceCents > 0)
       .map(({ id }) => id);
-    return mapConcurrently(splitIntoBatches(walletIds), TRANSACTION_CONCURRENCY, (batch) =>
+    const batches = chunk(walletIds, WALLETS_PER_TRANSACTION);
+    await mapConcurrently(batches, TRANSACTION_CONCURRENCY, (batch) =>
       expireWallets(dependencies, batch, monthEnd),
     );
-  });
+  }
   await runReference.set({ completedAt: clock.getNow() });
 }
 
@@ -82,8 +83,9 @@ function expireWallets(
       const entries = laterEntries.filter(({ walletId }) => walletId === wallet.ownerId);
       if (entries.some(({ kind, refId }) => kind === 'expiry' && refId === month)) continue;
       const amountCents = wallet.balanceCents - getNewFundsCents(entries);
-      if (amountCents > 0)
+      if (amountCents > 0) {
         debitWallet(context, wallet, { kind: 'expiry', amountCents, refId: month });
+      }
     }
   });
 }
@@ -101,12 +103,4 @@ function getNewFundsCents(entries: LedgerEntry[]): number {
       (kind === 'refund' && !paymentIds.includes(refId)),
   );
   return sumBy(fundingEntries, (entry) => entry.amountCents);
-}
-
-function splitIntoBatches(walletIds: string[]): string[][] {
-  const batches = [];
-  for (let index = 0; index < walletIds.length; index += WALLETS_PER_TRANSACTION) {
-    batches.push(walletIds.slice(index, index + WALLETS_PER_TRANSACTION));
-  }
-  return batches;
 }

@@ -1,9 +1,12 @@
 import { getCampusDateTime } from '@skaftin/domain/campusTime';
 import type { LedgerEntry, Wallet } from '@skaftin/domain/ledger';
-import { sumBy, type ComparedWallet, type Reconciliation } from '@skaftin/domain/reports';
+import type { ComparedWallet, Reconciliation } from '@skaftin/domain/reports';
+import { groupBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { AggregateField, type Query, type Transaction } from 'firebase-admin/firestore';
 import { getCollection, type Database } from '../database/database';
 import { mapConcurrently } from '../database/mapConcurrently';
+import { readQuery } from '../database/readDocuments';
 import { readSumCents } from '../database/readSum';
 import type { Dependencies } from '../dependencies';
 import { queryLedgerEntries, queryWallets } from './ledgerReads';
@@ -57,10 +60,10 @@ export async function reconcileWallets({ db, clock }: Dependencies): Promise<voi
 function comparePage(db: Database, cursor: string): Promise<ComparedPage> {
   return db.firestore.runTransaction(
     async (transaction) => {
-      const snapshot = await transaction.get(
+      const storedWallets = await readQuery(
         queryWallets(db).orderBy('ownerId').startAfter(cursor).limit(WALLET_PAGE_SIZE),
+        transaction,
       );
-      const storedWallets = snapshot.docs.map((document) => document.data());
       const nextCursor = storedWallets[WALLET_PAGE_SIZE - 1]?.ownerId ?? null;
 
       // Consecutive ranges cover every wallet id, including those without a wallet document.
@@ -92,14 +95,13 @@ async function sumByReading(
   entries: Query<LedgerEntry>,
   wallets: Wallet[],
 ): Promise<ComparedWallet[]> {
-  const sumByWalletId = new Map<string, number>();
-  for (const document of (await transaction.get(entries)).docs) {
-    const { walletId, amountCents } = document.data();
-    sumByWalletId.set(walletId, (sumByWalletId.get(walletId) ?? 0) + amountCents);
-  }
+  const entriesByWalletId = groupBy(
+    await readQuery(entries, transaction),
+    (entry) => entry.walletId,
+  );
   return wallets.map((wallet) => ({
     ...wallet,
-    ledgerCents: sumByWalletId.get(wallet.ownerId) ?? 0,
+    ledgerCents: sumBy(entriesByWalletId[wallet.ownerId] ?? [], (entry) => entry.amountCents),
   }));
 }
 

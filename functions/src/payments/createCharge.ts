@@ -1,10 +1,6 @@
-import type { CallableRequest } from '@skaftin/domain/callables';
 import { abbreviateName } from '@skaftin/domain/payments';
-import type { QrToken } from '@skaftin/domain/qrPayload';
-import type { Card, RosterRow } from '@skaftin/domain/roster';
-import type { Call } from '../calls/call';
 import { defineMutation } from '../calls/defineMutation';
-import { readDocuments, type ReadableReference } from '../database/readDocuments';
+import { readDocuments } from '../database/readDocuments';
 import { getLookupReference, requireStudentId } from '../students/cardLookup';
 import {
   getQrTokenReference,
@@ -16,17 +12,24 @@ import { acquireChargeLock, getChargeLockReference } from './chargeLocks';
 import { createPendingPayment } from './createPendingPayment';
 import { requireActiveMerchant } from './merchants';
 
-type ChargeCall = Call<CallableRequest<'createCharge'>>;
-type Identification = QrToken | Card | RosterRow;
-
 /** Funds are not checked here: a refusal would tell the merchant about the student's balance. */
 export const createCharge = defineMutation({
   name: 'createCharge',
   roles: ['merchant'],
-  getReferences: (call) => ({ identification: getIdentificationReference(call) }),
-  async apply(mutation, { identification }) {
+  getReferences({ db, request }) {
+    const { method, text } = request.student;
+    return {
+      token: method === 'qr' ? getQrTokenReference(db, requireStudentPayload(text)) : null,
+      lookup: method === 'qr' ? null : getLookupReference(db, { method, text }),
+    };
+  },
+  async apply(mutation, { token, lookup }) {
     const { db, transaction, caller, request, now } = mutation;
-    const studentId = identifyStudent(mutation, identification);
+    const { method, text } = request.student;
+    const studentId =
+      method === 'qr'
+        ? requireUnexpiredToken(token, now).userId
+        : requireStudentId({ method, text }, lookup);
     const { student, profile, lock } = await readDocuments(mutation, {
       student: db.users.doc(studentId),
       profile: db.studentProfiles.doc(studentId),
@@ -50,21 +53,3 @@ export const createCharge = defineMutation({
     return { payment };
   },
 });
-
-function getIdentificationReference({
-  db,
-  request,
-}: ChargeCall): ReadableReference<Identification> {
-  const { method, text } = request.student;
-  return method === 'qr'
-    ? getQrTokenReference(db, requireStudentPayload(text))
-    : getLookupReference(db, { method, text });
-}
-
-function identifyStudent({ request, now }: ChargeCall, document: Identification | null): string {
-  const { method, text } = request.student;
-  const isToken = document !== null && 'nonce' in document;
-  return method === 'qr'
-    ? requireUnexpiredToken(isToken ? document : null, now).userId
-    : requireStudentId({ method, text }, isToken ? null : document);
-}

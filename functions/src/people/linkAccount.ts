@@ -1,9 +1,8 @@
 import { RefusalError } from '@skaftin/domain/refusals';
-import { isLinkable } from '@skaftin/domain/roster';
+import { isLinkable, isVerifiedStudent } from '@skaftin/domain/roster';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { defineMutation } from '../calls/defineMutation';
 import { linkRosterRow } from '../roster/rosterWrites';
-import { isVerifiedStudent } from '../roster/saveRosterRow';
 
 export const linkAccount = defineMutation({
   name: 'linkAccount',
@@ -29,7 +28,7 @@ export const linkAccount = defineMutation({
       throw new RefusalError('linkable_tomorrow', `unlinkedDate is ${row.unlinkedDate}`);
     }
 
-    linkRosterRow(mutation, row, user.id);
+    linkRosterRow(mutation, row, user);
     recordAuditEvent(mutation, {
       category: 'account',
       summary: 'Linked an account to the roster',

@@ -27,8 +27,9 @@ export const saveStudent = defineMutation({
         field: 'studentNumber',
       });
     }
-    if (!isNew && !stored)
+    if (!isNew && !stored) {
       throw new RefusalError('not_found', 'studentNumber matches no roster row');
+    }
 
     const row = mergeStudent(stored, student);
     const conflict = findConflict(state, row);

@@ -4,10 +4,10 @@ import type { PeopleFilter, PersonKey, PersonSummary } from '@skaftin/domain/cal
 import { RefusalError } from '@skaftin/domain/refusals';
 import { getLongestSearchTerm, getSearchWords, matchesSearch } from '@skaftin/domain/searchTerms';
 import type { Query } from 'firebase-admin/firestore';
-import { indexBy } from '../arrays';
 import { defineQuery } from '../calls/defineQuery';
 import type { Database } from '../database/database';
 import { readExistingDocuments } from '../database/readDocuments';
+import { indexBy } from '../indexBy';
 import { summariseAccount, summariseUnregisteredRow } from './personSummary';
 import { scanByName, type ScanPosition } from './scanByName';
 
@@ -96,8 +96,6 @@ function queryAccounts(db: Database, filter: PeopleFilter): Query<User> {
 }
 
 function isAccountMatch(user: User, searchText: string): boolean {
-  const searchTerm = getLongestSearchTerm(searchText);
-  if (searchTerm !== null && !user.searchTerms.includes(searchTerm)) return false;
   const { registeredName, email, studentNumber, shopName } = user;
   return matchesSearch([registeredName, email, studentNumber, shopName], searchText);
 }

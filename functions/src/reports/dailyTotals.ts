@@ -7,18 +7,19 @@ import {
 import {
   getAdmissionTotal,
   getNetRevenueCents,
-  sumBy,
   type MerchantRevenue,
   type ResidenceAdmissions,
 } from '@skaftin/domain/reports';
+import { groupBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { Query } from 'firebase-admin/firestore';
-import { forEachPage } from '../accounts/forEachPage';
 import type { Database } from '../database/database';
 import { mapConcurrently } from '../database/mapConcurrently';
+import { readPages } from '../database/pagedQueries';
 import { readQuery } from '../database/readDocuments';
 import { readResidenceName } from '../settings/residences';
 
-const NAME_LOOKUP_CONCURRENCY = 20;
+const LOOKUP_CONCURRENCY = 20;
 
 /** Reads the counter documents from `firstDate` to `lastDate`, both included. */
 export async function readDailyTotals<Totals extends { date: CampusDate }>(
@@ -31,7 +32,9 @@ export async function readDailyTotals<Totals extends { date: CampusDate }>(
     .where('date', '>=', firstDate)
     .where('date', '<=', lastDate)
     .orderBy('date');
-  await forEachPage(query, async (page) => totals.push(...page.map((document) => document.data())));
+  for await (const documents of readPages(query)) {
+    totals.push(...documents.map((document) => document.data()));
+  }
   return totals;
 }
 
@@ -41,17 +44,14 @@ export async function readResidenceAdmissions(
   month: CampusMonth,
 ): Promise<ResidenceAdmissions[]> {
   const totals = await readDailyTotals(db.admissionCounts, getFirstDate(month), getLastDate(month));
-  const residenceIds = [...new Set(totals.map(({ residenceId }) => residenceId))];
-  const rows = await mapConcurrently(residenceIds, NAME_LOOKUP_CONCURRENCY, async (residenceId) => {
-    const days = totals.filter((day) => day.residenceId === residenceId);
-    return {
-      residenceId,
-      name: (await readResidenceName(db, residenceId)) ?? 'Unknown dining hall',
-      breakfast: sumBy(days, (day) => day.breakfast ?? 0),
-      lunch: sumBy(days, (day) => day.lunch ?? 0),
-      dinner: sumBy(days, (day) => day.dinner ?? 0),
-    };
-  });
+  const groups = Object.entries(groupBy(totals, (day) => day.residenceId));
+  const rows = await mapConcurrently(groups, LOOKUP_CONCURRENCY, async ([residenceId, days]) => ({
+    residenceId,
+    name: (await readResidenceName(db, residenceId)) ?? 'Unknown dining hall',
+    breakfast: sumBy(days, (day) => day.breakfast ?? 0),
+    lunch: sumBy(days, (day) => day.lunch ?? 0),
+    dinner: sumBy(days, (day) => day.dinner ?? 0),
+  }));
   return rows.sort((first, second) => getAdmissionTotal(second) - getAdmissionTotal(first));
 }
 
@@ -61,17 +61,14 @@ export async function readMerchantRevenue(
   month: CampusMonth,
 ): Promise<MerchantRevenue[]> {
   const totals = await readDailyTotals(db.dailyRevenue, getFirstDate(month), getLastDate(month));
-  const merchantIds = [...new Set(totals.map(({ merchantId }) => merchantId))];
-  const rows = await mapConcurrently(merchantIds, NAME_LOOKUP_CONCURRENCY, async (merchantId) => {
-    const days = totals.filter((day) => day.merchantId === merchantId);
-    return {
-      merchantId,
-      shopName: (await readShopName(db, merchantId)) ?? 'Unknown shop',
-      paymentCount: sumBy(days, (day) => day.paymentCount),
-      paymentCents: sumBy(days, (day) => day.paymentCents),
-      refundCents: sumBy(days, (day) => day.refundCents),
-    };
-  });
+  const groups = Object.entries(groupBy(totals, (day) => day.merchantId));
+  const rows = await mapConcurrently(groups, LOOKUP_CONCURRENCY, async ([merchantId, days]) => ({
+    merchantId,
+    shopName: (await readShopName(db, merchantId)) ?? 'Unknown shop',
+    paymentCount: sumBy(days, (day) => day.paymentCount),
+    paymentCents: sumBy(days, (day) => day.paymentCents),
+    refundCents: sumBy(days, (day) => day.refundCents),
+  }));
   return rows.sort((first, second) => getNetRevenueCents(second) - getNetRevenueCents(first));
 }
 

@@ -6,7 +6,8 @@ import { AggregateField, type Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import { readSumCents } from '../database/readSum';
 import { queryWallets } from '../ledger/ledgerReads';
-import { createLedgerAggregator, type Period } from './ledgerSums';
+import { createLedgerAggregator } from './ledgerSums';
+import type { Period } from './monthPeriod';
 
 /** The kinds that add or remove funds. The other kinds only move funds. */
 const SUPPLY_KINDS: LedgerEntryKind[] = ['voucher_credit', 'voucher_cancel', 'expiry', 'forfeit'];

@@ -1,5 +1,6 @@
 import { addDays, type CampusDate } from '@skaftin/domain/campusTime';
-import { ACTIVITY_DAY_COUNT, getAdmissionTotal, sumBy } from '@skaftin/domain/reports';
+import { ACTIVITY_DAY_COUNT, getAdmissionTotal } from '@skaftin/domain/reports';
+import { sumBy } from 'es-toolkit/math';
 import { AggregateField } from 'firebase-admin/firestore';
 import { defineQuery } from '../calls/defineQuery';
 import type { Database } from '../database/database';

@@ -1,21 +1,16 @@
-import { DAY_MS, type EpochMs } from '@skaftin/domain/campusTime';
+import { DAY_MS } from '@skaftin/domain/campusTime';
 import type { LedgerEntryKind } from '@skaftin/domain/ledger';
-import { sumBy } from '@skaftin/domain/reports';
+import { sum } from 'es-toolkit/math';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import { mapConcurrently } from '../database/mapConcurrently';
 import { readSumCents } from '../database/readSum';
 import { queryLedgerEntries } from '../ledger/ledgerReads';
+import type { Period } from './monthPeriod';
 
 /** Firestore ends an aggregation after 60 s, so a long period is summed in parallel intervals. */
 const INTERVAL_MS = 8 * DAY_MS;
 const AGGREGATION_CONCURRENCY = 32;
-
-/** Includes `startsAt` and excludes `endsAt`. */
-export interface Period {
-  startsAt: EpochMs;
-  endsAt: EpochMs;
-}
 
 /** Returns a function that sums the entries of a period in `transaction`, by default of every kind. */
 export async function createLedgerAggregator(db: Database, transaction: Transaction) {
@@ -39,7 +34,7 @@ export async function createLedgerAggregator(db: Database, transaction: Transact
         query.where('createdAt', '>=', startsAt).where('createdAt', '<', endsAt),
       ),
     );
-    return sumBy(sums, (sumCents) => sumCents);
+    return sum(sums);
   };
 }
 

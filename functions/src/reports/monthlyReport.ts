@@ -1,11 +1,11 @@
-import { addMonths, getMonth, getMonthStart, type CampusMonth } from '@skaftin/domain/campusTime';
-import { RefusalError } from '@skaftin/domain/refusals';
+import type { CampusMonth } from '@skaftin/domain/campusTime';
 import type { MonthlyReport } from '@skaftin/domain/reports';
 import type { Call } from '../calls/call';
 import { defineQuery } from '../calls/defineQuery';
 import { formatCsv } from '../formatCsv';
 import { readMerchantRevenue, readResidenceAdmissions } from './dailyTotals';
 import { readFundsSummary } from './fundsSummary';
+import { requireMonthPeriod } from './monthPeriod';
 import { createReportRows } from './reportRows';
 
 export const getMonthlyReport = defineQuery({
@@ -25,16 +25,11 @@ export const exportMonthlyReport = defineQuery({
 });
 
 async function readMonthlyReport(call: Call<{ month: CampusMonth }>): Promise<MonthlyReport> {
-  const { db, timezone, dateTime } = call;
+  const { db } = call;
   const { month } = call.request;
-  if (month > getMonth(dateTime.date)) {
-    throw new RefusalError('invalid_request', `month ${month} has not started`, { field: 'month' });
-  }
-
-  const startsAt = getMonthStart(month, timezone);
-  const endsAt = getMonthStart(addMonths(month, 1), timezone);
+  const period = requireMonthPeriod(call);
   const [funds, residences, merchants] = await Promise.all([
-    readFundsSummary(db, { startsAt, endsAt }),
+    readFundsSummary(db, period),
     readResidenceAdmissions(db, month),
     readMerchantRevenue(db, month),
   ]);

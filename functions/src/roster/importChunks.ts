@@ -6,16 +6,17 @@ import {
   type RosterRow,
   type StudentFields,
 } from '@skaftin/domain/roster';
+import { chunk } from 'es-toolkit/array';
 import { Timestamp } from 'firebase-admin/firestore';
-import { splitIntoChunks } from '../arrays';
 import type { Call } from '../calls/call';
 import { getCollection, type Expiring } from '../database/database';
+import { mapConcurrently } from '../database/mapConcurrently';
 import type { RosterState } from './rosterState';
 
 /** Keeps a chunk under Firestore's 1 MiB document limit, and its transaction short. */
 const IMPORT_CHUNK_SIZE = 500;
 const CHUNK_TTL_MS = DAY_MS;
-const MAX_CONCURRENT_WRITE_COUNT = 10;
+const WRITE_CONCURRENCY = 10;
 
 export interface StudentChange {
   student: StudentFields;
@@ -37,12 +38,11 @@ export function createChangeChunks(state: RosterState, rows: RosterRow[]): Impor
     student,
     changedFields: getChangedFields(state.rows.get(student.studentNumber), student),
   }));
-  const groups = splitIntoChunks(allChanges, IMPORT_CHUNK_SIZE);
-  return groups.map((changes) => ({ kind: 'changes', changes }));
+  return chunk(allChanges, IMPORT_CHUNK_SIZE).map((changes) => ({ kind: 'changes', changes }));
 }
 
 export function createAbsenceChunks(rows: RosterRow[]): ImportChunk[] {
-  return splitIntoChunks(rows, IMPORT_CHUNK_SIZE).map((group) => ({
+  return chunk(rows, IMPORT_CHUNK_SIZE).map((group) => ({
     kind: 'absences',
     studentNumbers: group.map((row) => row.studentNumber),
   }));
@@ -52,15 +52,9 @@ export function createAbsenceChunks(rows: RosterRow[]): ImportChunk[] {
 export async function storeChunks(call: Call, chunks: ImportChunk[]): Promise<string[]> {
   const deleteAt = Timestamp.fromMillis(call.now + CHUNK_TTL_MS);
 
-  async function storeChunk(chunk: ImportChunk): Promise<string> {
-    const chunkId = createHash('sha256').update(JSON.stringify(chunk)).digest('hex');
-    await getChunkReference(call, chunkId).set({ ...chunk, deleteAt });
+  return mapConcurrently(chunks, WRITE_CONCURRENCY, async (content) => {
+    const chunkId = createHash('sha256').update(JSON.stringify(content)).digest('hex');
+    await getChunkReference(call, chunkId).set({ ...content, deleteAt });
     return chunkId;
-  }
-
-  const chunkIds: string[] = [];
-  for (const group of splitIntoChunks(chunks, MAX_CONCURRENT_WRITE_COUNT)) {
-    chunkIds.push(...(await Promise.all(group.map(storeChunk))));
-  }
-  return chunkIds;
+  });
 }

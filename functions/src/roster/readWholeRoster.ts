@@ -1,9 +1,9 @@
 import { MAX_RESIDENCE_COUNT } from '@skaftin/domain/campus';
 import { EDITABLE_FIELDS, MAX_ROSTER_ROW_COUNT, type RosterRow } from '@skaftin/domain/roster';
 import type { Query } from 'firebase-admin/firestore';
-import { indexBy } from '../arrays';
 import type { Database } from '../database/database';
 import { readQuery } from '../database/readDocuments';
+import { indexBy } from '../indexBy';
 import { readDiningPlans } from '../settings/campusConfiguration';
 import type { RosterState } from './rosterState';
 

@@ -1,3 +1,4 @@
+import { normaliseName } from '@skaftin/domain/campus';
 import type { RosterRow } from '@skaftin/domain/roster';
 import { describeConflict, FIELD_LABELS } from './importMessages';
 import { formatLocation, type FileRow, type RowError, type RowLocation } from './reader/rosterFile';
@@ -63,9 +64,4 @@ function findConflictErrors(state: RosterState, resolvedRows: ResolvedRow[]) {
 
 function indexIdsByName(entries: Map<string, { name: string }>): Map<string, string> {
   return new Map([...entries].map(([id, { name }]) => [normaliseName(name), id]));
-}
-
-/** Phones type a curly apostrophe where spreadsheets type a straight one. */
-function normaliseName(name: string): string {
-  return name.normalize('NFC').toLowerCase().replace(/\s+/g, ' ').replaceAll('’', "'");
 }

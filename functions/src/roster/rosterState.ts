@@ -1,9 +1,9 @@
 import type { DiningPlan, Residence } from '@skaftin/domain/campus';
 import { RefusalError } from '@skaftin/domain/refusals';
 import type { Card, RosterRow, StudentFields } from '@skaftin/domain/roster';
-import { indexBy } from '../arrays';
 import { readExistingDocuments } from '../database/readDocuments';
 import type { TransactionContext } from '../database/transactionContext';
+import { indexBy } from '../indexBy';
 import { getCardReference } from '../students/cardLookup';
 import { getRosterEmailReference, type RosterEmail } from './rosterWrites';
 

@@ -1,5 +1,7 @@
+import type { User } from '@skaftin/domain/accounts';
 import type { RosterRow } from '@skaftin/domain/roster';
 import { createSearchTerms } from '@skaftin/domain/searchTerms';
+import { createUserSearchTerms } from '../accounts/userDocument';
 import { getCollection, type Database } from '../database/database';
 import type { TransactionContext } from '../database/transactionContext';
 import { getCardReference } from '../students/cardLookup';
@@ -28,10 +30,12 @@ export function writeRosterRow({ db, transaction }: TransactionContext, row: Ros
   }
 }
 
-/** The caller must have checked, in this transaction, that `row` and `userId` are both unlinked. */
-export function linkRosterRow(context: TransactionContext, row: RosterRow, userId: string): void {
-  writeRosterRow(context, { ...row, userId });
-  context.transaction.update(context.db.users.doc(userId), { studentNumber: row.studentNumber });
+/** The caller must have checked, in this transaction, that `row` and `user` are both unlinked. */
+export function linkRosterRow(context: TransactionContext, row: RosterRow, user: User): void {
+  const { studentNumber } = row;
+  const searchTerms = createUserSearchTerms({ ...user, studentNumber });
+  writeRosterRow(context, { ...row, userId: user.id });
+  context.transaction.update(context.db.users.doc(user.id), { studentNumber, searchTerms });
 }
 
 /** Frees the email and revokes the card that `stored` has and `row` no longer has. */

@@ -1,15 +1,12 @@
 import type { User } from '@skaftin/domain/accounts';
-import { isLinkable, type RosterRow } from '@skaftin/domain/roster';
-import { indexBy, splitIntoChunks } from '../arrays';
+import { isLinkable, isVerifiedStudent, type RosterRow } from '@skaftin/domain/roster';
+import { chunk } from 'es-toolkit/array';
 import type { Mutation } from '../calls/defineMutation';
 import { readExistingDocuments } from '../database/readDocuments';
+import { indexBy } from '../indexBy';
 import { linkRosterRow, releaseReplacedValues, writeRosterRow } from './rosterWrites';
 
 const MAX_AUTH_LOOKUP_COUNT = 100;
-
-export function isVerifiedStudent(user: User): boolean {
-  return user.role === 'student' && user.emailVerified;
-}
 
 /**
  * Returns the verified, unlinked student accounts with `emails`, by email. Firebase Auth supplies
@@ -22,7 +19,7 @@ export async function readLinkableAccounts(
   const { auth, db } = mutation;
   const identifiers = emails.map((email) => ({ email }));
   const lookups = await Promise.all(
-    splitIntoChunks(identifiers, MAX_AUTH_LOOKUP_COUNT).map((chunk) => auth.getUsers(chunk)),
+    chunk(identifiers, MAX_AUTH_LOOKUP_COUNT).map((batch) => auth.getUsers(batch)),
   );
   const userIds = lookups.flatMap((lookup) => lookup.users.map(({ uid }) => uid));
   const userReferences = userIds.map((id) => db.users.doc(id));
@@ -50,7 +47,7 @@ export function saveRosterRow(
 ): { isNewlyLinked: boolean } {
   if (stored) releaseReplacedValues(mutation, stored, row);
   const account = isLinkable(row, mutation.dateTime.date) && linkableAccounts.get(row.email);
-  if (account) linkRosterRow(mutation, row, account.id);
+  if (account) linkRosterRow(mutation, row, account);
   else writeRosterRow(mutation, row);
   return { isNewlyLinked: Boolean(account) };
 }

@@ -3,6 +3,7 @@ import { RefusalError, type RefusalCode } from '@skaftin/domain/refusals';
 import type { CollectionReference } from 'firebase-admin/firestore';
 import type { Mutation } from '../calls/defineMutation';
 import type { Database } from '../database/database';
+import { readQuery } from '../database/readDocuments';
 
 interface NamedItem {
   id: string;
@@ -27,8 +28,7 @@ export async function saveListItem<Item extends NamedItem>(
 ): Promise<Item> {
   const { db, transaction, request } = mutation;
   const collection = list.getCollection(db);
-  const snapshot = await transaction.get(collection.limit(list.maxCount));
-  const items = snapshot.docs.map((document) => document.data());
+  const items = await readQuery(collection.limit(list.maxCount), transaction);
   const oldItem =
     request.id === null ? null : requireItem(items.find(({ id }) => id === request.id));
   if (!oldItem && items.length >= list.maxCount) {

@@ -41,8 +41,9 @@ function createSettings(db: Database, timezone: string): Promise<void> {
   return db.firestore.runTransaction(async (transaction) => {
     const settings = (await transaction.get(db.settings)).data();
     if (settings?.timezone === timezone) return;
-    if (settings)
+    if (settings) {
       throw new Error(`timezone is fixed at ${settings.timezone}, received ${timezone}`);
+    }
 
     transaction.create(db.settings, { ...DEFAULT_SETTINGS, timezone });
     for (const window of DEFAULT_MEAL_WINDOWS) {

@@ -1,15 +1,8 @@
-import {
-  addMonths,
-  getCampusDateTime,
-  getFirstDate,
-  getLastDate,
-  getMonth,
-  getTimestamp,
-} from '@skaftin/domain/campusTime';
+import { getCampusDateTime, getFirstDate, getLastDate, getMonth } from '@skaftin/domain/campusTime';
 import type { HistoryEntry, LedgerEntryKind } from '@skaftin/domain/ledger';
-import { RefusalError } from '@skaftin/domain/refusals';
 import { defineQuery } from '../calls/defineQuery';
 import { formatCsv, formatCsvAmount, type CsvCell } from '../formatCsv';
+import { requireMonthPeriod } from '../reports/monthPeriod';
 import { readOpeningBalanceCents, readStatementEntries } from './statementReads';
 
 const HEADER_ROW = ['Date', 'Time', 'Description', 'Student', 'Reference', 'Amount', 'Balance'];
@@ -28,19 +21,12 @@ const DESCRIPTIONS: Record<LedgerEntryKind, string> = {
 export const exportStatement = defineQuery({
   name: 'exportStatement',
   roles: ['merchant'],
-  async run({ db, callerId, timezone, dateTime, request: { month } }) {
-    const currentMonth = getMonth(dateTime.date);
-    if (month > currentMonth) {
-      const message = `month must be ${currentMonth} or earlier, received ${month}`;
-      throw new RefusalError('invalid_request', message, { field: 'month' });
-    }
+  async run(call) {
+    const { db, callerId, dateTime } = call;
+    const { month } = call.request;
+    const period = { walletId: callerId, ...requireMonthPeriod(call) };
     const openingDate = getFirstDate(month);
-    const closingDate = month === currentMonth ? dateTime.date : getLastDate(month);
-    const period = {
-      walletId: callerId,
-      startsAt: getTimestamp({ date: openingDate, time: '00:00' }, timezone),
-      endsAt: getTimestamp({ date: getFirstDate(addMonths(month, 1)), time: '00:00' }, timezone),
-    };
+    const closingDate = month === getMonth(dateTime.date) ? dateTime.date : getLastDate(month);
 
     let balanceCents = await readOpeningBalanceCents(db, period);
     const rows = [HEADER_ROW, createBalanceRow(openingDate, 'Opening balance', balanceCents)];

@@ -1,17 +1,13 @@
-import type { EpochMs } from '@skaftin/domain/campusTime';
 import type { HistoryEntry, LedgerEntry } from '@skaftin/domain/ledger';
 import { AggregateField } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
+import { readPages } from '../database/pagedQueries';
 import { readDocuments } from '../database/readDocuments';
 import { queryLedgerEntries } from '../ledger/ledgerReads';
+import type { Period } from '../reports/monthPeriod';
 
-const ENTRY_PAGE_SIZE = 500;
-
-/** Includes `startsAt` and excludes `endsAt`. */
-export interface StatementPeriod {
+interface StatementPeriod extends Period {
   walletId: string;
-  startsAt: EpochMs;
-  endsAt: EpochMs;
 }
 
 export async function readOpeningBalanceCents(
@@ -29,22 +25,20 @@ export async function readOpeningBalanceCents(
 /** Yields the period's entries, oldest first, reading one page at a time. */
 export async function* readStatementEntries(
   db: Database,
-  { walletId, startsAt, endsAt }: StatementPeriod,
+  period: StatementPeriod,
 ): AsyncGenerator<HistoryEntry> {
-  const query = queryLedgerEntries(db)
+  for await (const documents of readPages(queryPeriodEntries(db, period))) {
+    const entries = documents.map((document) => document.data());
+    yield* await joinStudentNames(db, entries);
+  }
+}
+
+function queryPeriodEntries(db: Database, { walletId, startsAt, endsAt }: StatementPeriod) {
+  return queryLedgerEntries(db)
     .where('walletId', '==', walletId)
     .where('createdAt', '>=', startsAt)
     .where('createdAt', '<', endsAt)
-    .orderBy('createdAt')
-    .limit(ENTRY_PAGE_SIZE);
-
-  let page = await query.get();
-  while (!page.empty) {
-    const entries = page.docs.map((document) => document.data());
-    yield* await joinStudentNames(db, entries);
-    if (page.size < ENTRY_PAGE_SIZE) return;
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+    .orderBy('createdAt');
 }
 
 async function joinStudentNames(db: Database, entries: LedgerEntry[]): Promise<HistoryEntry[]> {

@@ -51,8 +51,9 @@ export function issueStudentVoucher(
   const { db, transaction, callerId, now, dateTime, diningPlans } = mutation;
   const conditions = getIssueConditions(mutation, diningPlans, documents);
   const refusalCode = getIssueRefusalCode(conditions);
-  if (refusalCode)
+  if (refusalCode) {
     throw new RefusalError(refusalCode, `cannot issue a voucher for ${dateTime.date}`);
+  }
 
   const voucher: Voucher = {
     id: getVoucherId(studentId, dateTime.date),
@@ -81,11 +82,13 @@ export function cancelStudentVoucher(
   { settings, wallet, voucher }: VoucherDocuments,
 ): { voucher: Voucher } {
   const { db, transaction, now, dateTime } = mutation;
-  if (!voucher)
+  if (!voucher) {
     throw new RefusalError('no_active_voucher', `no voucher exists for ${dateTime.date}`);
+  }
   const refusalCode = getCancelRefusalCode(voucher, requireSettings(settings), dateTime.time);
-  if (refusalCode)
+  if (refusalCode) {
     throw new RefusalError(refusalCode, `cannot cancel the voucher for ${dateTime.date}`);
+  }
 
   const cancelledVoucher: Voucher = { ...voucher, status: 'cancelled', cancelledAt: now };
   transaction.set(db.vouchers.doc(voucher.id), cancelledVoucher);

@@ -2,10 +2,9 @@ import { createHmac } from 'node:crypto';
 import type { BankDetails } from '@skaftin/domain/banks';
 import type { CollectionReference } from 'firebase-admin/firestore';
 import { getCollection, type Database } from '../database/database';
+import { deleteDocuments } from '../database/pagedQueries';
 import { decryptText, deriveKey, encryptText, type EncryptedText } from './encryption';
 import type { PayoutOutcome, PayoutProvider } from './payoutProvider';
-
-const DELETION_PAGE_SIZE = 200;
 
 interface Beneficiary {
   merchantId: string;
@@ -41,11 +40,8 @@ export class ManualPayoutProvider implements PayoutProvider {
     return decryptText(this.cipherKey, beneficiary.encryptedAccountNumber, beneficiaryId);
   }
 
-  async removeBeneficiaries(merchantId: string): Promise<void> {
-    const query = this.beneficiaries.where('merchantId', '==', merchantId);
-    const { docs } = await query.limit(DELETION_PAGE_SIZE).get();
-    await Promise.all(docs.map((document) => document.ref.delete()));
-    if (docs.length === DELETION_PAGE_SIZE) await this.removeBeneficiaries(merchantId);
+  removeBeneficiaries(merchantId: string): Promise<void> {
+    return deleteDocuments(this.beneficiaries.where('merchantId', '==', merchantId));
   }
 
   async submitPayout(): Promise<PayoutOutcome> {

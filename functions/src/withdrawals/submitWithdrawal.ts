@@ -1,3 +1,4 @@
+import { awaitAllTasks } from '../awaitAllTasks';
 import { readQuery } from '../database/readDocuments';
 import type { Dependencies } from '../dependencies';
 import { recordPayoutOutcome } from './settlement';
@@ -20,19 +21,12 @@ export async function submitWithdrawal(
   await recordPayoutOutcome(dependencies, withdrawalId, outcome);
 }
 
-/** Attempts every withdrawal before rejecting, so that one timeout does not block the others. */
 export async function resubmitWithdrawals(dependencies: Dependencies): Promise<void> {
   const withdrawals = await readQuery(
     dependencies.db.withdrawals.where('status', '==', 'requested').limit(MAX_RESUBMISSION_COUNT),
   );
-  const results = await Promise.allSettled(
+  await awaitAllTasks(
     withdrawals.map(({ id }) => submitWithdrawal(dependencies, id)),
+    'submissions',
   );
-  const rejections = results.filter((result) => result.status === 'rejected');
-  if (rejections.length > 0) {
-    throw new AggregateError(
-      rejections.map(({ reason }) => reason),
-      `${rejections.length} of ${withdrawals.length} submissions returned no outcome`,
-    );
-  }
 }

@@ -4,11 +4,11 @@ import {
   getAdmissionTotal,
   getFundsIdentity,
   getNetRevenueCents,
-  sumBy,
   type MerchantRevenue,
   type MonthlyReport,
   type ResidenceAdmissions,
 } from '@skaftin/domain/reports';
+import { sumBy } from 'es-toolkit/math';
 import { MEAL_LABELS } from '../meals/mealLabels';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';

@@ -1,5 +1,5 @@
 import { accountJobs } from '@/functions/src/accounts/accountJobs';
-import { PAGE_SIZE } from '@/functions/src/accounts/forEachPage';
+import { PAGE_SIZE } from '@/functions/src/database/pagedQueries';
 import { createMerchant } from '../../fixtures/accounts';
 import {
   chargeStudent,

@@ -99,3 +99,19 @@ test('continues past 500 students who match only one of the words', async () => 
 
   expect(await searchPages(context, { searchText: 'student zed' })).toEqual([[], ['Student Zed']]);
 });
+
+test("a status filter finds a linked student by the roster's number, not the one they typed", async () => {
+  const context = await createCampusWithAdmin();
+  const { campus, admin } = context;
+  const student = await createStudent(campus, {
+    studentNumber: 'TYPO001',
+    status: 'suspended',
+    isLinked: false,
+  });
+  await createRosterRow(campus, { studentNumber: 'MKNLER004' });
+  await campus.call(admin, 'linkAccount', { studentNumber: 'MKNLER004', userId: student.id });
+
+  const pages = await searchPages(context, { searchText: 'mknler004', filter: 'suspended' });
+
+  expect(pages).toEqual([['Lerato Mokoena']]);
+});

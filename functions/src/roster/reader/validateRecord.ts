@@ -56,8 +56,9 @@ function findCorruption(record: FileRecord, isCodePageWrong: boolean): string | 
 
   const texts = Object.values(values);
   const formulaError = texts.find((text) => FORMULA_ERROR_PATTERN.test(text));
-  if (formulaError)
+  if (formulaError) {
     return `${quoteValue(formulaError)} is a formula error. Replace it with the value.`;
+  }
 
   const garbledText = texts.find((text) => isGarbled(text) || (isCodePageWrong && !isAscii(text)));
   if (garbledText) {
