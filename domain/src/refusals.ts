@@ -5,6 +5,7 @@ import type { PeopleRefusalCode } from './callables/people';
 import type { RefundRefusalCode } from './callables/refunds';
 import type { RosterRefusalCode } from './callables/roster';
 import type { SettingsRefusalCode } from './callables/settings';
+import type { StatementRefusalCode } from './callables/statements';
 import type { VoucherRefusalCode } from './callables/vouchers';
 import type { WithdrawalRefusalCode } from './callables/withdrawals';
 import type { EpochMs } from './campusTime';
@@ -40,6 +41,7 @@ export type RefusalCode =
   | RefundRefusalCode
   | RosterRefusalCode
   | SettingsRefusalCode
+  | StatementRefusalCode
   | VoucherRefusalCode
   | WithdrawalRefusalCode;
 

@@ -9,6 +9,7 @@ import { peopleMessages } from './peopleMessages';
 import { refundMessages } from './refundMessages';
 import { rosterMessages } from './rosterMessages';
 import { settingsMessages } from './settingsMessages';
+import { statementMessages } from './statementMessages';
 import { voucherMessages } from './voucherMessages';
 import { withdrawalMessages } from './withdrawalMessages';
 
@@ -21,6 +22,7 @@ const REFUSAL_MESSAGES: RefusalMessages<RefusalCode> = {
   ...refundMessages,
   ...rosterMessages,
   ...settingsMessages,
+  ...statementMessages,
   ...voucherMessages,
   ...withdrawalMessages,
 };

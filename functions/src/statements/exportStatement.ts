@@ -3,7 +3,11 @@ import type { HistoryEntry, LedgerEntryKind } from '@skaftin/domain/ledger';
 import { defineQuery } from '../calls/defineQuery';
 import { formatCsv, formatCsvAmount, type CsvCell } from '../formatCsv';
 import { requireMonthPeriod } from '../reports/monthPeriod';
-import { readOpeningBalanceCents, readStatementEntries } from './statementReads';
+import {
+  assertWithinEntryLimit,
+  readOpeningBalanceCents,
+  readStatementEntries,
+} from './statementReads';
 
 const HEADER_ROW = ['Date', 'Time', 'Description', 'Student', 'Reference', 'Amount', 'Balance'];
 
@@ -22,9 +26,11 @@ export const exportStatement = defineQuery({
   name: 'exportStatement',
   roles: ['merchant'],
   async run(call) {
-    const { db, callerId, dateTime } = call;
+    const { db, callerId, timezone, dateTime } = call;
     const { month } = call.request;
     const period = { walletId: callerId, ...requireMonthPeriod(call) };
+    await assertWithinEntryLimit(db, period);
+
     const openingDate = getFirstDate(month);
     const closingDate = month === getMonth(dateTime.date) ? dateTime.date : getLastDate(month);
 

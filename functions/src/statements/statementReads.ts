@@ -1,4 +1,6 @@
+import { MAX_STATEMENT_ENTRY_COUNT } from '@skaftin/domain/callables/statements';
 import type { HistoryEntry, LedgerEntry } from '@skaftin/domain/ledger';
+import { RefusalError } from '@skaftin/domain/refusals';
 import { AggregateField } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import { readPages } from '../database/pagedQueries';
@@ -20,6 +22,16 @@ export async function readOpeningBalanceCents(
     .aggregate({ balanceCents: AggregateField.sum('amountCents') })
     .get();
   return snapshot.data().balanceCents;
+}
+
+export async function assertWithinEntryLimit(db: Database, period: StatementPeriod): Promise<void> {
+  const { count } = (await queryPeriodEntries(db, period).count().get()).data();
+  if (count > MAX_STATEMENT_ENTRY_COUNT) {
+    throw new RefusalError(
+      'statement_too_large',
+      `month must have at most ${MAX_STATEMENT_ENTRY_COUNT} ledger entries, found ${count}`,
+    );
+  }
 }
 
 /** Yields the period's entries, oldest first, reading one page at a time. */

@@ -1,3 +1,4 @@
+import { Query } from 'firebase-admin/firestore';
 import { creditWallet } from '@/functions/src/ledger/posting';
 import { createStudent } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
@@ -76,5 +77,29 @@ test('refuses a month that has not started', async () => {
   await expect(exportLines('2027-03')).rejects.toMatchObject({
     code: 'invalid_request',
     details: { field: 'month' },
+  });
+});
+
+describe('the entry limit', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Storing 100,000 entries in the emulator would take minutes. */
+  function stubEntryCount(count) {
+    const snapshot = { data: () => ({ count }) };
+    jest.spyOn(Query.prototype, 'count').mockReturnValue({ get: async () => snapshot });
+  }
+
+  test('allows a month of 100,000 entries', async () => {
+    const { exportLines } = await createFixture();
+    stubEntryCount(100_000);
+
+    expect((await exportLines('2027-02')).at(-1)).toBe('2027-02-16,,Closing balance,,,,0.00');
+  });
+
+  test('refuses a month of 100,001 entries', async () => {
+    const { exportLines } = await createFixture();
+    stubEntryCount(100_001);
+
+    await expect(exportLines('2027-02')).rejects.toMatchObject({ code: 'statement_too_large' });
   });
 });
