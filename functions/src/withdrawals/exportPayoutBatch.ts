@@ -45,6 +45,7 @@ export const exportPayoutBatch = defineQuery({
   },
 });
 
+/** A bank imports the file, so numbers are plain digits, without a spreadsheet's `="…"` wrapper. */
 async function createPayoutRow(
   payoutProvider: PayoutProvider,
   { id, shopName, amountCents, bankAccount }: Withdrawal,

@@ -1,5 +1,6 @@
 import { RefusalError } from '@skaftin/domain/refusals';
 import { MIN_WITHDRAWAL_CENTS } from '@skaftin/domain/withdrawals';
+import { logger } from 'firebase-functions/logger';
 import { defineMutation } from '../calls/defineMutation';
 import type { Handler } from '../calls/handler';
 import { getWalletReference, requireWallet } from '../ledger/ledgerReads';
@@ -57,9 +58,9 @@ export const requestWithdrawal: Handler<'requestWithdrawal'> = async (
   const receipt = await createWithdrawal(dependencies, identity, data);
   try {
     await submitWithdrawal(dependencies, receipt.withdrawalId);
-  } catch {
-    // The debit is committed, so the call succeeds with status "requested".
-    // `resubmitWithdrawals` retries the submission and reports an error that persists.
+  } catch (error) {
+    // The debit is committed, so the call succeeds and `resubmitWithdrawals` submits it again.
+    logger.warn(`submission of withdrawalId ${receipt.withdrawalId} has no outcome`, error);
   }
   return receipt;
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { logger } from 'firebase-functions/logger';
 import { scheduledJobs } from '@/functions/src/scheduledJobs';
 import { FakePayoutProvider } from '@/test/fakes/fakePayoutProvider';
 import { createMerchant } from '@/test/fixtures/accounts';
@@ -9,6 +10,11 @@ import {
   getWithdrawal,
   requestWithdrawal,
 } from '@/test/fixtures/withdrawals';
+
+beforeEach(() => {
+  jest.spyOn(logger, 'warn').mockImplementation();
+});
+afterEach(() => jest.restoreAllMocks());
 
 async function createFixture() {
   const provider = new FakePayoutProvider();
@@ -65,6 +71,18 @@ test.each([
     expect(await getBalanceCents(campus, merchant)).toBe(expectedBalanceCents);
   },
 );
+
+test('a provider timeout is logged with the withdrawal id', async () => {
+  const { provider, campus, merchant } = await createFixture();
+  provider.submissionResult = 'timeout';
+
+  const withdrawalId = await requestWithdrawal(campus, merchant, 15_000);
+
+  expect(logger.warn).toHaveBeenCalledWith(
+    `submission of withdrawalId ${withdrawalId} has no outcome`,
+    expect.any(Error),
+  );
+});
 
 test('a replay returns the first response without a second submission', async () => {
   const { provider, campus, merchant } = await createFixture();
