@@ -2,6 +2,12 @@ import type { EpochMs } from './campusTime';
 
 export type AuditCategory = 'account' | 'roster' | 'settings' | 'payout';
 
+export interface ImportTotals {
+  addedCount: number;
+  changedCount: number;
+  removedPlanCount: number;
+}
+
 export interface AuditEvent {
   id: string;
   adminId: string;
@@ -12,6 +18,8 @@ export interface AuditEvent {
   userId?: string;
   /** The affected roster row. */
   studentNumber?: string;
+  /** Present on a roster import, whose event is updated as each chunk is applied. */
+  importTotals?: ImportTotals;
   createdAt: EpochMs;
 }
 

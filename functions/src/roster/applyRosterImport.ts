@@ -1,10 +1,9 @@
 import { EMPTY_IMPORT_RESULT, type RosterImportResult } from '@skaftin/domain/callables/roster';
-import { formatQuantity } from '@skaftin/domain/money';
 import { RefusalError } from '@skaftin/domain/refusals';
 import { getChangedFields, type RosterRow, type StudentFields } from '@skaftin/domain/roster';
-import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { defineMutation, type Mutation } from '../calls/defineMutation';
-import { readExistingDocuments } from '../database/readDocuments';
+import { readDocuments, readExistingDocuments } from '../database/readDocuments';
+import { auditImportedChunk } from './importAudit';
 import { getChunkReference, type StudentChange } from './importChunks';
 import { describeConflict } from './importMessages';
 import { findConflict, mergeImportedStudent, readRosterState } from './rosterState';
@@ -15,13 +14,20 @@ export const applyRosterImport = defineMutation({
   name: 'applyRosterImport',
   roles: ['admin'],
   getReferences: (call) => ({ chunk: getChunkReference(call, call.request.chunkId) }),
-  apply(mutation, { chunk }) {
+  async apply(mutation, { chunk }) {
     if (!chunk || chunk.deleteAt.toMillis() <= mutation.now) {
       throw new RefusalError('import_expired', "chunkId matches none of the caller's live chunks");
     }
-    return chunk.kind === 'changes'
-      ? applyChanges(mutation, chunk.changes)
-      : removeDiningPlans(mutation, chunk.studentNumbers);
+
+    const { auditEvent } = await readDocuments(mutation, {
+      auditEvent: mutation.db.auditEvents.doc(chunk.importId),
+    });
+    const result =
+      chunk.kind === 'changes'
+        ? await applyChanges(mutation, chunk.changes)
+        : await removeDiningPlans(mutation, chunk.studentNumbers);
+    auditImportedChunk(mutation, chunk.importId, result, auditEvent?.importTotals);
+    return result;
   },
 });
 
@@ -46,11 +52,6 @@ async function applyChanges(mutation: Mutation, changes: StudentChange[]) {
     }
   }
 
-  const { addedCount, changedCount } = result;
-  if (addedCount + changedCount > 0) {
-    const summary = `Imported roster rows: ${addedCount} added, ${changedCount} changed`;
-    recordAuditEvent(mutation, { category: 'roster', summary });
-  }
   return result;
 }
 
@@ -68,9 +69,5 @@ async function removeDiningPlans(mutation: Mutation, studentNumbers: string[]) {
   const rows = storedRows.filter((row) => row.diningPlanId !== null);
 
   for (const row of rows) writeRosterRow(mutation, { ...row, diningPlanId: null });
-  if (rows.length > 0) {
-    const summary = `Removed the dining plan of ${formatQuantity(rows.length, 'student')} not in the roster file`;
-    recordAuditEvent(mutation, { category: 'roster', summary });
-  }
   return { ...EMPTY_IMPORT_RESULT, removedPlanCount: rows.length };
 }

@@ -13,8 +13,11 @@ import { getCollection, type Expiring } from '../database/database';
 import { mapConcurrently } from '../database/mapConcurrently';
 import type { RosterState } from './rosterState';
 
-/** Keeps a chunk under Firestore's 1 MiB document limit, and its transaction short. */
-const IMPORT_CHUNK_SIZE = 500;
+/**
+ * Firestore limits a commit to 10 MiB including index entries, and each search term of a row adds
+ * two. A row with a long name takes about 20 KiB. The emulator does not enforce this limit.
+ */
+const IMPORT_CHUNK_SIZE = 250;
 const CHUNK_TTL_MS = DAY_MS;
 const WRITE_CONCURRENCY = 10;
 
@@ -28,8 +31,10 @@ export interface StudentChange {
 export type ImportChunk =
   { kind: 'changes'; changes: StudentChange[] } | { kind: 'absences'; studentNumbers: string[] };
 
+type StoredChunk = ImportChunk & Expiring & { importId: string };
+
 export function getChunkReference({ db, callerId }: Call, chunkId: string) {
-  const chunks = getCollection<ImportChunk & Expiring>(db.firestore, 'rosterImportChunks');
+  const chunks = getCollection<StoredChunk>(db.firestore, 'rosterImportChunks');
   return chunks.doc(`${callerId}_${chunkId}`);
 }
 
@@ -51,10 +56,14 @@ export function createAbsenceChunks(rows: RosterRow[]): ImportChunk[] {
 /** Returns the ids of `chunks`. An id is a hash of the content, so a repeated preview adds nothing. */
 export async function storeChunks(call: Call, chunks: ImportChunk[]): Promise<string[]> {
   const deleteAt = Timestamp.fromMillis(call.now + CHUNK_TTL_MS);
-
+  const importId = hashJson([call.callerId, call.now, chunks.map(hashJson)]);
   return mapConcurrently(chunks, WRITE_CONCURRENCY, async (content) => {
-    const chunkId = createHash('sha256').update(JSON.stringify(content)).digest('hex');
-    await getChunkReference(call, chunkId).set({ ...content, deleteAt });
+    const chunkId = hashJson(content);
+    await getChunkReference(call, chunkId).set({ ...content, importId, deleteAt });
     return chunkId;
   });
+}
+
+function hashJson(value: unknown): string {
+  return createHash('sha256').update(JSON.stringify(value)).digest('hex');
 }

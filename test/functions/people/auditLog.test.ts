@@ -1,5 +1,11 @@
 import { createRosterRow, createStudent } from '@/test/fixtures/accounts';
-import { createCampusWithAdmin, createFileStudents, importRoster } from '@/test/fixtures/roster';
+import {
+  applyChunks,
+  createCampusWithAdmin,
+  createFileStudents,
+  importRoster,
+  previewRoster,
+} from '@/test/fixtures/roster';
 
 function listAuditEvents(campus, admin, cursor = null) {
   return campus.call(admin, 'listAuditEvents', { cursor });
@@ -23,13 +29,25 @@ test.each([
   ]);
 });
 
-test('records an import', async () => {
+test('records an import of two chunks as one event', async () => {
   const { campus, admin } = await createCampusWithAdmin();
 
-  await importRoster(campus, admin, createFileStudents(2));
+  await importRoster(campus, admin, createFileStudents(251));
 
   expect((await listAuditEvents(campus, admin)).items).toMatchObject([
-    { summary: 'Imported roster rows: 2 added, 0 changed' },
+    { summary: 'Imported roster rows: 251 added, 0 changed' },
+  ]);
+});
+
+test('records the plans that an import removes', async () => {
+  const { campus, admin } = await createCampusWithAdmin();
+  await createRosterRow(campus);
+  const { absentChunkIds } = await previewRoster(campus, admin, createFileStudents(1));
+
+  await applyChunks(campus, admin, absentChunkIds);
+
+  expect((await listAuditEvents(campus, admin)).items).toMatchObject([
+    { summary: 'Removed the dining plan of 1 student not in the roster file' },
   ]);
 });
 

@@ -55,10 +55,10 @@ test('changes nothing when a chunk is applied twice', async () => {
 
 test('finishes an interrupted import when it runs again', async () => {
   const { campus, admin } = await createCampusWithAdmin();
-  const { chunkIds } = await previewRoster(campus, admin, createFileStudents(503));
+  const { chunkIds } = await previewRoster(campus, admin, createFileStudents(253));
   await applyChunks(campus, admin, chunkIds.slice(0, 1));
 
-  const result = await importRoster(campus, admin, createFileStudents(503));
+  const result = await importRoster(campus, admin, createFileStudents(253));
 
   expect(result).toMatchObject({ addedCount: 3, changedCount: 0 });
 });
