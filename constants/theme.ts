@@ -59,7 +59,7 @@ const lightColors = {
 };
 
 export type ColorRole = keyof typeof lightColors;
-export type ThemeColors = Record<ColorRole, string>;
+type ThemeColors = Record<ColorRole, string>;
 
 const darkColors: ThemeColors = {
   ...fixedColors,
@@ -123,7 +123,7 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 
 export const radius = {
   badge: 6,
@@ -157,7 +157,7 @@ export const shadow = {
   raised: { boxShadow: '0 8px 24px rgba(15, 23, 42, 0.16)' },
 } as const;
 
-export const durationMs = { fast: 150, normal: 260, slow: 420, pulse: 800 } as const;
+export const durationMs = { normal: 260, slow: 420, pulse: 800 } as const;
 
 export const fontFamily = {
   regular: 'Inter_400Regular',

@@ -5,8 +5,8 @@ import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
 import { PaymentSheet } from '@/src/components/merchant/PaymentSheet';
 import { formatDailyRevenue } from '@/src/components/merchant/paymentText';
 import { RecentPayments } from '@/src/components/merchant/RecentPayments';
-import { ShopCodeRow } from '@/src/components/merchant/ShopCodeRow';
-import { ShopTools } from '@/src/components/merchant/ShopTools';
+import { MerchantQrRow } from '@/src/components/merchant/MerchantQrRow';
+import { MerchantTools } from '@/src/components/merchant/MerchantTools';
 import { Button } from '@/src/components/ui/Button';
 import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { HomeHeader } from '@/src/components/ui/HomeHeader';
@@ -21,12 +21,12 @@ import { useIsOnline, usePullToRefresh } from '@/src/hooks/data/useConnection';
 import { useSavedValue } from '@/src/hooks/data/useSavedValue';
 import { useDailyRevenue } from '@/src/hooks/merchant/useDailyRevenue';
 import { useRecentPayments } from '@/src/hooks/merchant/useRecentPayments';
-import { useShop } from '@/src/hooks/merchant/useShop';
+import { useMerchant } from '@/src/hooks/merchant/useMerchant';
 import { useWallet } from '@/src/hooks/useWallet';
 import type { TabScreenProps } from '../navigation/tabs';
 
 export function MerchantHomeScreen({ navigation }: TabScreenProps<'Home'>) {
-  const { shopName, qrPayload } = useShop();
+  const { shopName, qrPayload } = useMerchant();
   const { timezone } = useCampus().settings;
   const today = useCampusDateTime().date;
   const wallet = useWallet();
@@ -82,7 +82,7 @@ export function MerchantHomeScreen({ navigation }: TabScreenProps<'Home'>) {
           />
         </ButtonRow>
       </BalanceCard>
-      <ShopCodeRow qrPayload={qrPayload} onPress={() => navigation.navigate('ShopCode')} />
+      <MerchantQrRow qrPayload={qrPayload} onPress={() => navigation.navigate('MerchantQr')} />
       <SectionTitle
         title="Recent payments"
         action={{
@@ -102,7 +102,7 @@ export function MerchantHomeScreen({ navigation }: TabScreenProps<'Home'>) {
         )}
       </QueryState>
       <SectionTitle title="Your shop" />
-      <ShopTools
+      <MerchantTools
         isSoundMuted={isSoundMuted}
         onSoundMutedChange={setIsSoundMuted}
         onNavigate={(routeName) => navigation.navigate(routeName)}

@@ -4,12 +4,12 @@ import { chargeRoutes, type ChargeParamList } from './charge/charge-routes';
 import { MerchantTabs } from './merchant-tabs';
 import { PaymentAlertOverlay } from './payment-alert-overlay';
 import { RefundScreen } from './refunds/refund-screen';
-import { ShopCodeScreen } from './shop-code-screen';
+import { MerchantQrScreen } from './merchant-qr-screen';
 import { StatementScreen } from './statement-screen';
 import { withdrawalRoutes, type WithdrawalParamList } from './withdrawals/withdrawal-routes';
 
 export type MerchantParamList = {
-  ShopCode: undefined;
+  MerchantQr: undefined;
   Refund: { paymentId: string };
   Statement: undefined;
 } & ChargeParamList &
@@ -20,7 +20,7 @@ export function MerchantNavigator() {
     <>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={MerchantTabs} />
-        <Stack.Screen name="ShopCode" component={ShopCodeScreen} />
+        <Stack.Screen name="MerchantQr" component={MerchantQrScreen} />
         <Stack.Screen name="Refund" component={RefundScreen} />
         <Stack.Screen name="Statement" component={StatementScreen} />
         {chargeRoutes}

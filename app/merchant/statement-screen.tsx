@@ -8,12 +8,12 @@ import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
 import { SectionTitle } from '@/src/components/ui/SectionTitle';
 import { SelectField } from '@/src/components/ui/SelectField';
-import { useShop } from '@/src/hooks/merchant/useShop';
+import { useMerchant } from '@/src/hooks/merchant/useMerchant';
 import { useStatement } from '@/src/hooks/merchant/useStatement';
 import type { StackScreenProps } from '../navigation/stack';
 
 export function StatementScreen({ navigation }: StackScreenProps<'Statement'>) {
-  const { shopName } = useShop();
+  const { shopName } = useMerchant();
   const { availableMonths, month, setMonth, startDate, endDate, sharing } = useStatement();
   const monthOptions = availableMonths.map((value) => ({
     value,

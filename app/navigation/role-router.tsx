@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Role } from '@skaftin/domain/accounts';
-import { useCampusSubscription } from '@/src/hooks/campus/useCampus';
+import { useCampusSubscription } from '@/src/hooks/campus/useCampusSubscription';
 import { StartupScreen } from '../account/startup-screen';
 import { AdminNavigator } from '../admin/admin-navigator';
 import { MerchantNavigator } from '../merchant/merchant-navigator';

@@ -9,11 +9,11 @@ import { StudentNumberSheet } from '@/src/components/cards/StudentNumberSheet';
 import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
 import { MEAL_LABELS } from '@/src/components/meals/mealLabels';
 import { useAdmissionOutcome } from '@/src/hooks/admissions/useAdmissionOutcome';
-import { useKeepAwake } from '@/src/hooks/admissions/useDisplay';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useResidences } from '@/src/hooks/campus/useCampusLists';
 import { useIsOnline } from '@/src/hooks/data/useConnection';
 import { useCodeScanner } from '@/src/hooks/useCodeScanner';
+import { useKeepAwake } from '@/src/hooks/useDisplay';
 import type { StackScreenProps } from '../navigation/stack';
 
 export function ScanEntryScreen({ navigation, route }: StackScreenProps<'ScanEntry'>) {

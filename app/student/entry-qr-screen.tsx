@@ -9,12 +9,12 @@ import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
 import { useWindowLayout } from '@/src/components/ui/useWindowLayout';
-import { useFullBrightness, useKeepAwake } from '@/src/hooks/admissions/useDisplay';
 import { useQrToken } from '@/src/hooks/admissions/useQrToken';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
 import { useLastUpdatedText } from '@/src/hooks/campus/useLastUpdatedText';
 import { useIsOnline } from '@/src/hooks/data/useConnection';
+import { useFullBrightness, useKeepAwake } from '@/src/hooks/useDisplay';
 import { useStudentProfile, useStudentResidence } from '@/src/hooks/useStudentProfile';
 import type { StackScreenProps } from '../navigation/stack';
 

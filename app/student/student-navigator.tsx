@@ -1,15 +1,16 @@
+import type { MerchantSummary } from '@skaftin/domain/callables/payments';
 import { accountRoutes } from '../account/account-routes';
 import { ProfileScreen } from '../account/profile-screen';
 import { HistoryScreen } from '../history/history-screen';
 import { Stack, STACK_OPTIONS } from '../navigation/stack';
 import { Tab, useTabOptions } from '../navigation/tabs';
 import { EntryQrScreen } from './entry-qr-screen';
-import { payRoutes, type PayParamList } from './pay/pay-routes';
+import { PayAmountScreen } from './pay/pay-amount-screen';
 import { PaymentOverlay } from './pay/payment-overlay';
 import { ScanMerchantScreen } from './pay/scan-merchant-screen';
 import { StudentHomeScreen } from './student-home-screen';
 
-export type StudentParamList = { EntryQr: undefined } & PayParamList;
+export type StudentParamList = { EntryQr: undefined; PayAmount: MerchantSummary };
 
 export function StudentNavigator() {
   return (
@@ -22,7 +23,7 @@ export function StudentNavigator() {
           component={EntryQrScreen}
           options={{ animation: 'fade_from_bottom' }}
         />
-        {payRoutes}
+        <Stack.Screen name="PayAmount" component={PayAmountScreen} />
         {accountRoutes}
       </Stack.Navigator>
       <PaymentOverlay />

@@ -27,7 +27,8 @@ export function changeUser(userId: string | null): AppThunk<Promise<void>> {
     if (userId === previousUserId) return;
     dispatch(replaceSession({ userId, savedData: {} }));
     dispatch(callableApi.util.resetApiState());
-    await Promise.all([
+    // Neither failure blocks the session: saved data is keyed by user, and the flag proves nothing.
+    await Promise.allSettled([
       userId === null ? signInFlags.clearLastUserId() : signInFlags.saveLastUserId(userId),
       userStorage.clearOtherUsers(userId),
     ]);

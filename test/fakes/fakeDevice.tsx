@@ -18,7 +18,7 @@ export function createFakeDevice() {
   const { service: files, ...fileControls } = createFakeFiles();
   const connectivityListeners = createListenerSet<boolean>();
   const foregroundListeners = createListenerSet();
-  const backgroundListeners = createListenerSet();
+  const activeStateListeners = createListenerSet<boolean>();
   const storedItems = new Map<string, string>();
   const playedHaptics: HapticKind[] = [];
   const playedSounds: SoundName[] = [];
@@ -31,7 +31,7 @@ export function createFakeDevice() {
   const services: DeviceServices = {
     appState: {
       subscribeToForeground: foregroundListeners.subscribe,
-      subscribeToBackground: backgroundListeners.subscribe,
+      subscribeToActiveState: activeStateListeners.subscribe,
     },
     camera,
     deviceAuthentication,
@@ -74,7 +74,10 @@ export function createFakeDevice() {
       isOnline = value;
       connectivityListeners.emit(value);
     },
-    moveToBackground: () => backgroundListeners.emit(),
-    moveToForeground: () => foregroundListeners.emit(),
+    moveToBackground: () => activeStateListeners.emit(false),
+    moveToForeground() {
+      activeStateListeners.emit(true);
+      foregroundListeners.emit();
+    },
   };
 }

@@ -11,7 +11,7 @@ import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
 import { AmountEntry } from '@/src/components/wallet/AmountEntry';
 import { useCampus } from '@/src/hooks/campus/useCampus';
-import { useConfirmedMutation } from '@/src/hooks/merchant/useConfirmedMutation';
+import { useConfirmedMutation } from '@/src/hooks/data/useConfirmedMutation';
 import { useAmountInput } from '@/src/hooks/useAmountInput';
 import type { StackScreenProps } from '../../navigation/stack';
 

@@ -3,7 +3,7 @@ import type { Policy } from '@/src/components/settings/policies';
 import { ConfirmationSheet } from '@/src/components/ui/ConfirmationSheet';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { useCampus } from '@/src/hooks/campus/useCampus';
-import { useConfirmedMutation } from '@/src/hooks/merchant/useConfirmedMutation';
+import { useConfirmedMutation } from '@/src/hooks/data/useConfirmedMutation';
 
 interface PolicySwitchProps {
   policy: Policy;

@@ -15,7 +15,7 @@ const TONE_ICONS = {
   error: 'alert-circle-outline',
 } as const satisfies Record<string, IconName>;
 
-export type BannerTone = keyof typeof TONE_ICONS;
+type BannerTone = keyof typeof TONE_ICONS;
 
 interface BannerProps {
   message: string;

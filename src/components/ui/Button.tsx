@@ -16,7 +16,7 @@ const VARIANT_COLORS = {
   onGradientTranslucent: { foreground: 'onGradient', background: 'onGradientTranslucent' },
 } as const satisfies Record<string, ColorPair>;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
+type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 export interface ButtonProps {
   label: string;
@@ -30,7 +30,6 @@ export interface ButtonProps {
   disabledReason?: string | null;
   /** Tells apart buttons that share a label, such as one per list row. */
   accessibilityLabel?: string;
-  testID?: string;
 }
 
 function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ColorPair {
@@ -48,7 +47,6 @@ export function Button({
   isDisabled = false,
   disabledReason,
   accessibilityLabel = label,
-  testID,
 }: ButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = getButtonColors(variant, isDisabled);
@@ -62,7 +60,6 @@ export function Button({
         aria-busy={isLoading}
         disabled={isDisabled || isLoading}
         onPress={() => onPress()}
-        testID={testID}
         style={({ pressed }) => [
           styles.button,
           { backgroundColor: colors[background] },

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { size, spacing } from '@/constants/theme';
 
 interface ChipRowProps {
   children: ReactNode;
-  /** Centres and wraps the chips instead of scrolling them. */
-  isCentered?: boolean;
 }
 
-export function ChipRow({ children, isCentered = false }: ChipRowProps) {
-  if (isCentered) return <View style={styles.centered}>{children}</View>;
+export function ChipRow({ children }: ChipRowProps) {
   return (
     <ScrollView
       horizontal
@@ -25,12 +22,6 @@ export function ChipRow({ children, isCentered = false }: ChipRowProps) {
 }
 
 const styles = StyleSheet.create({
-  centered: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
   // The negative margin lets the chips scroll to the edges of the screen.
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -size.screenPadding },
   content: { gap: spacing.sm, paddingHorizontal: size.screenPadding },

@@ -18,7 +18,6 @@ interface ConfirmationSheetProps {
   message?: string;
   children?: ReactNode;
   confirmLabel: string;
-  confirmIcon?: IconName;
   cancelLabel?: string;
   onConfirm: () => void;
   /** Also called when the sheet is dismissed. */
@@ -26,7 +25,6 @@ interface ConfirmationSheetProps {
   isDestructive?: boolean;
   /** Shows a spinner in the confirm button and blocks dismissal. */
   isLoading?: boolean;
-  isConfirmDisabled?: boolean;
   errorMessage?: string | null;
   testID?: string;
 }
@@ -38,13 +36,11 @@ export function ConfirmationSheet({
   message,
   children,
   confirmLabel,
-  confirmIcon,
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
   isDestructive = false,
   isLoading = false,
-  isConfirmDisabled = false,
   errorMessage,
   testID,
 }: ConfirmationSheetProps) {
@@ -54,10 +50,8 @@ export function ConfirmationSheet({
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
       <Button
         label={confirmLabel}
-        icon={confirmIcon}
         variant={isDestructive ? 'destructive' : 'primary'}
         isLoading={isLoading}
-        isDisabled={isConfirmDisabled}
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onCancel} />

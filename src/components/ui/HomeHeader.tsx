@@ -11,7 +11,7 @@ interface HomeHeaderProps {
   title: string;
   /** The name whose initials the avatar shows. */
   name: string;
-  onAvatarPress?: () => void;
+  onAvatarPress: () => void;
 }
 
 export function HomeHeader({ caption, title, name, onAvatarPress }: HomeHeaderProps) {
@@ -25,18 +25,14 @@ export function HomeHeader({ caption, title, name, onAvatarPress }: HomeHeaderPr
           {title}
         </Text>
       </View>
-      {onAvatarPress ? (
-        <Pressable
-          role="button"
-          aria-label="Open your profile"
-          onPress={() => onAvatarPress()}
-          style={({ pressed }) => [styles.avatarButton, pressed && styles.pressed]}
-        >
-          <Avatar name={name} />
-        </Pressable>
-      ) : (
+      <Pressable
+        role="button"
+        aria-label="Open your profile"
+        onPress={() => onAvatarPress()}
+        style={({ pressed }) => [styles.avatarButton, pressed && styles.pressed]}
+      >
         <Avatar name={name} />
-      )}
+      </Pressable>
     </View>
   );
 }

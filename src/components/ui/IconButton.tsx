@@ -8,7 +8,6 @@ import { Icon, type IconName } from './Icon';
 const VARIANT_COLORS = {
   plain: { foreground: 'text', background: 'transparent' },
   tint: { foreground: 'accent', background: 'accentTint' },
-  onGradient: { foreground: 'onGradient', background: 'transparent' },
   onCamera: { foreground: 'onCamera', background: 'cameraControl' },
 } as const satisfies Record<string, ColorPair>;
 

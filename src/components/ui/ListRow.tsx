@@ -32,8 +32,6 @@ export interface ListRowProps {
   isFlush?: boolean;
   onPress?: () => void;
   isDisabled?: boolean;
-  accessibilityLabel?: string;
-  testID?: string;
 }
 
 export function ListRow({
@@ -51,8 +49,6 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !value && !badge && !trailing,
   isFlush = false,
   isDisabled = false,
-  accessibilityLabel,
-  testID,
 }: ListRowProps) {
   const { colors } = useTheme();
   const { isNarrow, isLargeText } = useWindowLayout();
@@ -98,7 +94,7 @@ export function ListRow({
   if (!onPress) {
     // A grouped row would hide a trailing control from the screen reader.
     return (
-      <View accessible={!trailing} aria-label={accessibilityLabel} testID={testID} style={rowStyle}>
+      <View accessible={!trailing} style={rowStyle}>
         {content}
       </View>
     );
@@ -107,12 +103,9 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      aria-label={
-        accessibilityLabel ?? [title, caption, value, badge?.label].filter(Boolean).join(', ')
-      }
+      aria-label={[title, caption, value, badge?.label].filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={() => onPress()}
-      testID={testID}
       style={({ pressed }) => [rowStyle, pressed && pressedStyle]}
     >
       {content}

@@ -16,7 +16,6 @@ interface OptionCardProps {
   onPress?: () => void;
   role?: 'radio' | 'checkbox';
   isDisabled?: boolean;
-  accessibilityLabel?: string;
 }
 
 export function OptionCard({
@@ -28,7 +27,6 @@ export function OptionCard({
   onPress,
   role = 'radio',
   isDisabled = false,
-  accessibilityLabel,
 }: OptionCardProps) {
   const { colors } = useTheme();
   const unselectedColor = isDisabled ? 'textSecondary' : 'text';
@@ -68,7 +66,7 @@ export function OptionCard({
 
   if (!onPress) {
     return (
-      <View accessible aria-label={accessibilityLabel} aria-selected={isSelected} style={cardStyle}>
+      <View accessible aria-selected={isSelected} style={cardStyle}>
         {content}
       </View>
     );
@@ -76,7 +74,7 @@ export function OptionCard({
   return (
     <Pressable
       role={role}
-      aria-label={accessibilityLabel ?? label}
+      aria-label={label}
       accessibilityHint={caption}
       aria-checked={isSelected}
       disabled={isDisabled}

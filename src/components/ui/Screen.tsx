@@ -12,7 +12,6 @@ import { ThemedRefreshControl } from './ThemedRefreshControl';
 const BACKGROUND_COLORS = {
   plain: 'background',
   gradient: 'gradientStart',
-  camera: 'cameraBackground',
   verdictSuccess: 'verdictSuccess',
   verdictError: 'verdictError',
   verdictNeutral: 'verdictNeutral',
@@ -28,8 +27,8 @@ export const listContentStyle = {
 
 interface ScreenProps {
   children: ReactNode;
-  /** `scroll` and `fixed` pad and space the children. `list` leaves the body to a virtualised list. */
-  layout?: 'scroll' | 'fixed' | 'list';
+  /** `scroll` pads and spaces the children. `list` leaves the body to a virtualised list. */
+  layout?: 'scroll' | 'list';
   background?: keyof typeof BACKGROUND_COLORS;
   /** Pinned above the body. */
   header?: ReactNode;
@@ -89,7 +88,7 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, layout === 'fixed' && contentStyle]}>{children}</View>
+          <View style={styles.fill}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>

@@ -6,8 +6,8 @@ import { NO_CONNECTION_MESSAGE } from '@/src/messages/commonMessages';
 import { getErrorMessage } from '@/src/messages/errorMessages';
 import { useIsOnline } from '../data/useConnection';
 import { useSavedValue } from '../data/useSavedValue';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import { useHasPassed } from '../useNow';
-import { useIsScreenVisible } from './useDisplay';
 
 /** Covers the request for the next token and a scan of the current one. */
 const REFRESH_MARGIN_MS = 5 * SECOND_MS;

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { callableApi } from '@/src/store/callableApi';
 import { selectIsOnline, selectRefreshCount } from '@/src/store/connectionSlice';
 import { refreshData } from '@/src/store/connectionThunks';
 import { useAppDispatch, useAppSelector } from '@/src/store/store';
+import { useAsyncAction } from './useAsyncAction';
 
 export function useIsOnline(): boolean {
   return useAppSelector(selectIsOnline);
@@ -16,14 +16,10 @@ export function useRefreshCount(): number {
 /** The pull-to-refresh props of `Screen`. */
 export function usePullToRefresh() {
   const dispatch = useAppDispatch();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function onRefresh() {
-    setIsRefreshing(true);
+  const refresh = useAsyncAction(async () => {
     await dispatch(refreshData());
     await Promise.all(dispatch(callableApi.util.getRunningQueriesThunk()));
-    setIsRefreshing(false);
-  }
+  });
 
-  return { isRefreshing, onRefresh };
+  return { isRefreshing: refresh.isRunning, onRefresh: refresh.run };
 }

@@ -1,9 +1,10 @@
 import { useServices } from '@/src/contexts/ServicesContext';
 import { createPosterHtml } from '@/src/components/merchant/createPosterHtml';
 import { useAsyncAction } from '../data/useAsyncAction';
-import type { Shop } from './useShop';
+import { useMerchant } from './useMerchant';
 
-export function usePosterPrinting({ shopName, qrPayload }: Shop) {
+export function usePosterPrinting() {
+  const { shopName, qrPayload } = useMerchant();
   const { printer } = useServices();
   return useAsyncAction(async () => printer.printHtml(await createPosterHtml(shopName, qrPayload)));
 }

@@ -4,8 +4,8 @@ import { getRefundableCents } from '@skaftin/domain/refunds';
 import { useServices } from '@/src/contexts/ServicesContext';
 import { formatInsufficientFunds } from '@/src/messages/commonMessages';
 import { refundMessages } from '@/src/messages/refundMessages';
+import { useConfirmedMutation } from '../data/useConfirmedMutation';
 import { useSubscription } from '../data/useSubscription';
-import { useConfirmedMutation } from '../merchant/useConfirmedMutation';
 import { useAmountInput } from '../useAmountInput';
 import { useWallet } from '../useWallet';
 

@@ -1,6 +1,6 @@
 import { MIN_WITHDRAWAL_CENTS } from '@skaftin/domain/withdrawals';
 import { formatInsufficientFunds } from '@/src/messages/commonMessages';
-import { useConfirmedMutation } from '../merchant/useConfirmedMutation';
+import { useConfirmedMutation } from '../data/useConfirmedMutation';
 import { useAmountInput } from '../useAmountInput';
 import { useWallet } from '../useWallet';
 import { useWithdrawals } from './useWithdrawals';

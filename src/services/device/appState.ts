@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 export interface AppStateService {
   /** Fires on return from the background, not after the `inactive` state of a system prompt. */
   subscribeToForeground(listener: () => void): () => void;
-  subscribeToBackground(listener: () => void): () => void;
+  /** Reports `false` in the background, and also in the `inactive` state that precedes it on iOS. */
+  subscribeToActiveState(listener: (isActive: boolean) => void): () => void;
 }
 
 export const appState: AppStateService = {
@@ -20,10 +21,10 @@ export const appState: AppStateService = {
     return () => subscription.remove();
   },
 
-  subscribeToBackground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') listener();
-    });
+  subscribeToActiveState(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    );
     return () => subscription.remove();
   },
 };

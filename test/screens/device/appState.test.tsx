@@ -26,17 +26,21 @@ test.each([
   expect(listener).toHaveBeenCalledTimes(expectedCallCount);
 });
 
-test('only the background state reports the background', () => {
+test.each([
+  ['active', true],
+  ['inactive', false],
+  ['background', false],
+])('the %s state reports isActive as %s', (state, expectedIsActive) => {
   const emitState = mockAppState();
   const listener = jest.fn();
-  appState.subscribeToBackground(listener);
+  appState.subscribeToActiveState(listener);
 
-  ['inactive', 'background', 'active'].forEach(emitState);
+  emitState(state);
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener.mock.calls).toEqual([[expectedIsActive]]);
 });
 
-test.each(['subscribeToForeground', 'subscribeToBackground'])(
+test.each(['subscribeToForeground', 'subscribeToActiveState'])(
   '%s stops after unsubscribing',
   (method) => {
     const emitState = mockAppState();

@@ -1,17 +1,17 @@
-import { ShopCodeCard } from '@/src/components/merchant/ShopCodeCard';
+import { MerchantQrCard } from '@/src/components/merchant/MerchantQrCard';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
-import { useKeepAwake } from '@/src/hooks/admissions/useDisplay';
 import { useIsOnline } from '@/src/hooks/data/useConnection';
 import { usePosterPrinting } from '@/src/hooks/merchant/usePosterPrinting';
-import { useShop } from '@/src/hooks/merchant/useShop';
+import { useMerchant } from '@/src/hooks/merchant/useMerchant';
+import { useKeepAwake } from '@/src/hooks/useDisplay';
 import type { StackScreenProps } from '../navigation/stack';
 
-export function ShopCodeScreen({ navigation }: StackScreenProps<'ShopCode'>) {
-  const shop = useShop();
-  const printing = usePosterPrinting(shop);
+export function MerchantQrScreen({ navigation }: StackScreenProps<'MerchantQr'>) {
+  const merchant = useMerchant();
+  const printing = usePosterPrinting();
   const isOnline = useIsOnline();
   useKeepAwake();
 
@@ -37,7 +37,7 @@ export function ShopCodeScreen({ navigation }: StackScreenProps<'ShopCode'>) {
       header={<NavigationHeader title="Shop code" color="onGradient" onClose={navigation.goBack} />}
       footer={footer}
     >
-      <ShopCodeCard {...shop} />
+      <MerchantQrCard {...merchant} />
       {!isOnline && (
         <Banner
           tone="warning"

@@ -7,13 +7,13 @@ import { useWindowLayout } from '../ui/useWindowLayout';
 
 const MAX_QR_HEIGHT_RATIO = 0.42;
 
-interface ShopCodeCardProps {
+interface MerchantQrCardProps {
   shopName: string;
   qrPayload: string;
 }
 
 /** White in both schemes, so that the card continues the code's quiet zone. */
-export function ShopCodeCard({ shopName, qrPayload }: ShopCodeCardProps) {
+export function MerchantQrCard({ shopName, qrPayload }: MerchantQrCardProps) {
   const { colors } = useTheme();
   const { isShort } = useWindowLayout();
   const { width, height } = useWindowDimensions();

@@ -2,13 +2,17 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SwitchRow } from '../ui/SwitchRow';
 
-interface ShopToolsProps {
+interface MerchantToolsProps {
   isSoundMuted: boolean;
   onSoundMutedChange: (isSoundMuted: boolean) => void;
   onNavigate: (routeName: 'Withdrawals' | 'BankDetails' | 'Statement') => void;
 }
 
-export function ShopTools({ isSoundMuted, onSoundMutedChange, onNavigate }: ShopToolsProps) {
+export function MerchantTools({
+  isSoundMuted,
+  onSoundMutedChange,
+  onNavigate,
+}: MerchantToolsProps) {
   return (
     <ListGroup>
       <ListRow

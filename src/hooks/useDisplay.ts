@@ -1,16 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useServices } from '@/src/contexts/ServicesContext';
-
-/** True while the screen has focus and the app is in the foreground. */
-export function useIsScreenVisible(): boolean {
-  const { appState } = useServices();
-  const isFocused = useIsFocused();
-  const [isInForeground, setIsInForeground] = useState(true);
-  useEffect(() => appState.subscribeToForeground(() => setIsInForeground(true)), [appState]);
-  useEffect(() => appState.subscribeToBackground(() => setIsInForeground(false)), [appState]);
-  return isFocused && isInForeground;
-}
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 export function useKeepAwake(): void {
   const { display } = useServices();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { CallableResponse, MutationName, RequestFields } from '@skaftin/domain/callables';
 import { useServices } from '@/src/contexts/ServicesContext';
-import { useCallableMutation } from '../data/useCallableMutation';
+import { useCallableMutation } from './useCallableMutation';
 
 /** A mutation that runs once its `ConfirmationSheet` is confirmed. An error keeps the sheet open. */
 export function useConfirmedMutation<Name extends MutationName>(

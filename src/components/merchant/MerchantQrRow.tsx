@@ -3,12 +3,12 @@ import { ListRow } from '../ui/ListRow';
 import { QrCode } from '../ui/QrCode';
 import { useWindowLayout } from '../ui/useWindowLayout';
 
-interface ShopCodeRowProps {
+interface MerchantQrRowProps {
   qrPayload: string;
   onPress: () => void;
 }
 
-export function ShopCodeRow({ qrPayload, onPress }: ShopCodeRowProps) {
+export function MerchantQrRow({ qrPayload, onPress }: MerchantQrRowProps) {
   const { isNarrow, isLargeText } = useWindowLayout();
   return (
     <ListGroup>
