@@ -1,7 +1,7 @@
 export const TEST_PASSWORD = 'skaftin-dev';
 
 export const RESIDENCE_NAMES = ['Protea House', 'Aloe Court', 'Baobab Hall'] as const;
-export type ResidenceName = (typeof RESIDENCE_NAMES)[number];
+type ResidenceName = (typeof RESIDENCE_NAMES)[number];
 export type DiningPlanName =
   'Full board' | 'Lunch and dinner' | 'Breakfast and dinner' | 'Weekday lunch';
 

@@ -22,7 +22,7 @@ const DINING_PLANS: Record<DiningPlanName, { meals: Meal[]; isWeekdayOnly: boole
   'Weekday lunch': { meals: ['lunch'], isWeekdayOnly: true },
 };
 
-export interface SeededConfiguration {
+interface SeededConfiguration {
   admin: Caller;
   residences: Residence[];
   diningPlans: DiningPlan[];

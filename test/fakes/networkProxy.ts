@@ -3,8 +3,6 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream';
 
-export type NetworkProxy = Awaited<ReturnType<typeof startNetworkProxy>>;
-
 /** A loopback HTTP proxy to `targetHost` (`host:port`) whose connections a test can cut. */
 export async function startNetworkProxy(targetHost: string) {
   const forwardedPaths: string[] = [];
