@@ -1,18 +1,15 @@
 import { Stack } from '../navigation/stack';
 import { DeleteAccountScreen } from './delete-account-screen';
-import { PendingAccountsScreen } from './pending-accounts-screen';
 import { PrivacyScreen } from './privacy-screen';
 
 export type AccountParamList = {
   Privacy: undefined;
   DeleteAccount: undefined;
-  PendingAccounts: undefined;
 };
 
 export const accountRoutes = (
   <Stack.Group>
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    <Stack.Screen name="PendingAccounts" component={PendingAccountsScreen} />
   </Stack.Group>
 );

@@ -1,5 +1,5 @@
 import { AccountRow } from '@/src/components/accounts/AccountRow';
-import { FormActions } from '@/src/components/accounts/FormActions';
+import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { Banner } from '@/src/components/ui/Banner';
 import { ListGroup } from '@/src/components/ui/ListGroup';
 import { ListRow } from '@/src/components/ui/ListRow';
@@ -20,11 +20,11 @@ export function AwaitingActivationScreen() {
       footer={
         <>
           {check.isStillPending && <Banner icon="time-outline" message="Not activated yet." />}
-          <FormActions
-            submitLabel="Refresh"
+          <SubmitButton
+            label="Refresh"
             isLoading={check.isRunning}
             errorMessage={check.errorMessage}
-            onSubmit={check.run}
+            onPress={check.run}
           />
         </>
       }

@@ -28,6 +28,7 @@ export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAcco
   const [confirmationCents, setConfirmationCents] = useState(0);
   const balanceCents = wallet.data?.balanceCents ?? 0;
   const mustWithdraw = mustWithdrawBeforeDeletion(role, balanceCents);
+  const canDelete = wallet.data !== undefined && !mustWithdraw;
   const isPasswordWrong = deletion.refusal?.code === 'wrong_password';
   // The amount in an open sheet changes only together with the refusal that explains the change.
   const forfeitCents = deletion.refusal?.details.balanceCents ?? confirmationCents;
@@ -68,12 +69,13 @@ export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAcco
               autoComplete="current-password"
               returnKeyType="done"
               onChangeText={handleCancel}
+              onSubmitEditing={canDelete ? form.submitForm : undefined}
             />
           )}
           <Button
             label="Delete my account"
             variant="destructive"
-            isDisabled={wallet.data === undefined || mustWithdraw}
+            isDisabled={!canDelete}
             disabledReason={
               mustWithdraw ? getRefusalMessage('balance_withdrawable', { balanceCents }) : null
             }

@@ -2,14 +2,16 @@ import { FormikProvider, useFormik } from 'formik';
 import { accountDetailsSchema } from '@skaftin/domain/callables/accounts';
 import {
   AccountDetailsFields,
+  DETAIL_FIELD_NAMES,
   getInitialDetails,
 } from '@/src/components/accounts/AccountDetailsFields';
-import { FormActions } from '@/src/components/accounts/FormActions';
+import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { ListSkeleton } from '@/src/components/ui/ListSkeleton';
 import { ResultView } from '@/src/components/ui/ResultView';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenTitle } from '@/src/components/ui/ScreenTitle';
 import { useFinishRegistration } from '@/src/hooks/accounts/useFinishRegistration';
+import { useFormFields } from '@/src/hooks/forms/useFormFields';
 import { RestartPrompt } from './restart-prompt';
 import { SignOutHeader } from './sign-out-header';
 
@@ -20,6 +22,8 @@ export function FinishRegistrationScreen() {
     validationSchema: accountDetailsSchema,
     onSubmit: (values) => registration.run(accountDetailsSchema.cast(values)),
   });
+  const fieldNames = DETAIL_FIELD_NAMES[form.values.role];
+  const { getFieldProps, formErrorMessage } = useFormFields(form, fieldNames, registration);
 
   if (isSubmittingDraft) {
     return (
@@ -40,11 +44,11 @@ export function FinishRegistrationScreen() {
     <Screen
       header={<SignOutHeader />}
       footer={
-        <FormActions
-          submitLabel="Finish"
+        <SubmitButton
+          label="Finish"
           isLoading={registration.isRunning}
-          errorMessage={registration.errorMessage}
-          onSubmit={form.submitForm}
+          errorMessage={formErrorMessage}
+          onPress={form.submitForm}
         />
       }
     >
@@ -53,7 +57,7 @@ export function FinishRegistrationScreen() {
         subtitle={`We still need these details for ${email ?? 'your account'}.`}
       />
       <FormikProvider value={form}>
-        <AccountDetailsFields returnKeyType="go" onSubmitEditing={form.submitForm} />
+        <AccountDetailsFields getFieldProps={getFieldProps} />
       </FormikProvider>
       <RestartPrompt question="Wrong email?" />
     </Screen>

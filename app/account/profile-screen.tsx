@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { DisplayNameSheet } from '@/src/components/accounts/DisplayNameSheet';
-import { ProfileHeader } from '@/src/components/accounts/ProfileHeader';
+import { formatEmail } from '@/src/components/accounts/formatEmail';
+import { IdentityCard } from '@/src/components/accounts/IdentityCard';
+import { ROLE_ICONS, ROLE_LABELS } from '@/src/components/accounts/roleLabels';
 import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
 import { DetailList } from '@/src/components/ui/DetailList';
 import { ListGroup } from '@/src/components/ui/ListGroup';
@@ -42,11 +44,14 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
       }
     >
       {!isOnline && <OfflineBanner />}
-      <ProfileHeader displayName={user.displayName} role={user.role} />
+      <IdentityCard
+        name={user.displayName}
+        badge={{ icon: ROLE_ICONS[user.role], label: ROLE_LABELS[user.role] }}
+      />
       {user.role === 'student' ? (
         <StudentDetails user={user} />
       ) : (
-        <DetailList items={[...shopItems, { label: 'Email', value: user.email }]} />
+        <DetailList items={[...shopItems, { label: 'Email', value: formatEmail(user.email) }]} />
       )}
       <ListGroup>
         <ListRow icon="create-outline" title="Edit name" onPress={handleEditName} />

@@ -1,4 +1,5 @@
 import type { User } from '@skaftin/domain/accounts';
+import { formatEmail } from '@/src/components/accounts/formatEmail';
 import { Banner } from '@/src/components/ui/Banner';
 import { DetailList } from '@/src/components/ui/DetailList';
 import type { QueryResult } from '@/src/hooks/data/queryResult';
@@ -27,7 +28,7 @@ export function StudentDetails({ user }: StudentDetailsProps) {
       <DetailList
         items={[
           { label: 'Student number', value: user.studentNumber ?? 'None' },
-          { label: 'Email', value: user.email },
+          { label: 'Email', value: formatEmail(user.email) },
           { label: 'Residence', value: formatName(residence) },
           { label: 'Dining plan', value: formatName(diningPlan) },
         ]}

@@ -1,9 +1,9 @@
-import { FormActions } from '@/src/components/accounts/FormActions';
 import { ResendButton } from '@/src/components/accounts/ResendButton';
 import {
   VerificationEmailCard,
   type DeliveryStatus,
 } from '@/src/components/accounts/VerificationEmailCard';
+import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { Banner } from '@/src/components/ui/Banner';
 import { ResultView } from '@/src/components/ui/ResultView';
 import { Screen } from '@/src/components/ui/Screen';
@@ -19,11 +19,6 @@ export function VerifyEmailScreen() {
   const { check, send, resendAt } = useEmailVerification();
   const isUnverified = check.refusal?.code === 'email_unverified';
 
-  function handleCheck() {
-    send.clearError();
-    check.run();
-  }
-
   function getDeliveryStatus(): DeliveryStatus {
     if (send.errorMessage) return 'failed';
     return send.isRunning || resendAt === null ? 'sending' : 'sent';
@@ -34,14 +29,14 @@ export function VerifyEmailScreen() {
       header={<SignOutHeader />}
       footer={
         <>
-          {send.errorMessage ? (
+          {send.errorMessage && !check.errorMessage ? (
             <Banner tone="error" title="We couldn't send the email" message={send.errorMessage} />
           ) : null}
-          <FormActions
-            submitLabel="I've verified"
+          <SubmitButton
+            label="I've verified"
             isLoading={check.isRunning}
             errorMessage={isUnverified ? UNVERIFIED_MESSAGE : check.errorMessage}
-            onSubmit={handleCheck}
+            onPress={check.run}
           />
           <ResendButton resendAt={resendAt} isLoading={send.isRunning} onPress={send.run} />
         </>

@@ -1,31 +1,32 @@
-import { View } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
-import { formatDate, MINUTE_MS } from '@skaftin/domain/campusTime';
-import { StaleDataBanner } from '@/src/components/connection/StaleDataBanner';
+import { formatDate } from '@skaftin/domain/campusTime';
 import { ActivityCard } from '@/src/components/reports/ActivityCard';
 import { ActivitySkeleton } from '@/src/components/reports/ActivitySkeleton';
 import { ReconciliationBanner } from '@/src/components/reports/ReconciliationBanner';
 import { HomeHeader } from '@/src/components/ui/HomeHeader';
-import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
+import { useAutoRefresh } from '@/src/hooks/admin/useAutoRefresh';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
 import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { usePullToRefresh } from '@/src/hooks/data/useConnection';
-import { useReportQuery } from '@/src/hooks/reports/useReportQuery';
 import { useUser } from '@/src/hooks/session/useUser';
-import { PendingAccountsSection } from '../account/pending-accounts-section';
 import type { TabScreenProps } from '../navigation/tabs';
+import { PendingAccountsSection } from './activation/pending-accounts-section';
 import { FinanceSection } from './finance-section';
+import { RefreshBanner } from './refresh-banner';
+import { SectionPlaceholder } from './section-placeholder';
 import { SetupSection } from './setup-section';
 
 export function AdminHomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { displayName } = useUser();
   const { date } = useCampusDateTime();
-  const pollingIntervalMs = useIsFocused() ? MINUTE_MS : 0;
-  const overview = useReportQuery('getCampusOverview', {}, { pollingIntervalMs });
-  const payouts = useCallableQuery('getPayoutSummary', {}, { pollingIntervalMs });
-  const reconciliation = useCallableQuery('getReconciliation', {}, { pollingIntervalMs });
+  const overview = useCallableQuery('getCampusOverview', {});
+  const payouts = useCallableQuery('getPayoutSummary', {});
+  const reconciliation = useCallableQuery('getReconciliation', {});
   const pullToRefresh = usePullToRefresh();
+  useAutoRefresh(overview);
+  useAutoRefresh(payouts);
+  useAutoRefresh(reconciliation);
+
   const header = (
     <>
       <HomeHeader
@@ -34,7 +35,7 @@ export function AdminHomeScreen({ navigation }: TabScreenProps<'Home'>) {
         name={displayName}
         onAvatarPress={() => navigation.navigate('Profile')}
       />
-      {overview.staleStatus && <StaleDataBanner {...overview.staleStatus} />}
+      <RefreshBanner query={overview} />
     </>
   );
 
@@ -46,12 +47,16 @@ export function AdminHomeScreen({ navigation }: TabScreenProps<'Home'>) {
           onOpen={() => navigation.navigate('Reconciliation')}
         />
       )}
-      <View>
-        <QueryState query={overview} skeleton={<ActivitySkeleton />}>
-          {({ days, hasRoster }) => (hasRoster ? <ActivityCard days={days} /> : <SetupSection />)}
-        </QueryState>
-      </View>
-      <PendingAccountsSection />
+      {!overview.data && (
+        <SectionPlaceholder
+          query={overview}
+          errorTitle="We couldn't load today's figures"
+          skeleton={<ActivitySkeleton />}
+        />
+      )}
+      {overview.data?.hasRoster === true && <ActivityCard days={overview.data.days} />}
+      {overview.data?.hasRoster === false && <SetupSection />}
+      <PendingAccountsSection onShowAll={() => navigation.navigate('PendingAccounts')} />
       <FinanceSection payoutQuery={payouts} reconciliationQuery={reconciliation} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { accountRoutes } from '../account/account-routes';
 import { Stack, STACK_OPTIONS } from '../navigation/stack';
+import { PendingAccountsScreen } from './activation/pending-accounts-screen';
 import { AdminTabs } from './admin-tabs';
 import { payoutRoutes, type PayoutParamList } from './payouts/payout-routes';
 import { peopleRoutes, type PeopleParamList } from './people/people-routes';
@@ -7,7 +8,7 @@ import { reportRoutes, type ReportParamList } from './reports/report-routes';
 import { rosterRoutes, type RosterParamList } from './roster/roster-routes';
 import { settingsRoutes, type SettingsParamList } from './settings/settings-routes';
 
-export type AdminParamList = PayoutParamList &
+export type AdminParamList = { PendingAccounts: undefined } & PayoutParamList &
   PeopleParamList &
   ReportParamList &
   RosterParamList &
@@ -17,6 +18,7 @@ export function AdminNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={AdminTabs} />
+      <Stack.Screen name="PendingAccounts" component={PendingAccountsScreen} />
       {peopleRoutes}
       {rosterRoutes}
       {payoutRoutes}

@@ -1,8 +1,8 @@
 import { FormikProvider, useFormik } from 'formik';
 import { object } from 'yup';
 import { emailSchema } from '@skaftin/domain/fieldSchemas';
-import { EmailField } from '@/src/components/accounts/EmailField';
-import { FormActions } from '@/src/components/accounts/FormActions';
+import { EmailField } from '@/src/components/forms/EmailField';
+import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { Button } from '@/src/components/ui/Button';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { ResultView } from '@/src/components/ui/ResultView';
@@ -42,11 +42,11 @@ export function ForgotPasswordScreen({ navigation, route }: AuthScreenProps<'For
     <Screen
       header={header}
       footer={
-        <FormActions
-          submitLabel="Send reset link"
+        <SubmitButton
+          label="Send reset link"
           isLoading={reset.isRunning}
           errorMessage={reset.errorMessage}
-          onSubmit={form.submitForm}
+          onPress={form.submitForm}
         />
       }
     >

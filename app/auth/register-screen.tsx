@@ -1,16 +1,14 @@
 import { FormikProvider, useFormik } from 'formik';
-import { useEffect, useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { registrationFormSchema } from '@skaftin/domain/accountForms';
 import { MIN_PASSWORD_LENGTH } from '@skaftin/domain/callables/accounts';
-import type { RefusalCode } from '@skaftin/domain/refusals';
 import {
   AccountDetailsFields,
+  DETAIL_FIELD_NAMES,
   getInitialDetails,
 } from '@/src/components/accounts/AccountDetailsFields';
-import { EmailField } from '@/src/components/accounts/EmailField';
-import { FormActions } from '@/src/components/accounts/FormActions';
 import { LinkPrompt } from '@/src/components/accounts/LinkPrompt';
+import { EmailField } from '@/src/components/forms/EmailField';
+import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { DiscardSheet } from '@/src/components/ui/DiscardSheet';
 import { FormField } from '@/src/components/ui/FormField';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
@@ -19,6 +17,7 @@ import { ScreenTitle } from '@/src/components/ui/ScreenTitle';
 import { useWindowLayout } from '@/src/components/ui/useWindowLayout';
 import { useRegistration } from '@/src/hooks/accounts/useRegistration';
 import { useRegistrationDraft } from '@/src/hooks/accounts/useRegistrationDraft';
+import { useFormFields } from '@/src/hooks/forms/useFormFields';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import type { AuthScreenProps } from './auth-stack';
 
@@ -28,39 +27,24 @@ const SUBTITLES = {
   merchant: 'Take voucher payments at your shop.',
 };
 
-const FIELD_BY_REFUSAL_CODE: Partial<Record<RefusalCode, 'email' | 'password'>> = {
-  email_in_use: 'email',
-  invalid_email: 'email',
-  weak_password: 'password',
-};
+// Firebase Auth limits sign-ups per IP address, which everyone on campus Wi-Fi shares.
+const SIGN_UP_QUOTA_MESSAGE =
+  'Too many people are registering on this network. Use mobile data, or try again later.';
 
 export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>) {
   const draft = useRegistrationDraft();
-  const { run, isRunning, errorMessage, refusal, clearError } = useRegistration();
+  const registration = useRegistration();
   const { isShort } = useWindowLayout();
-  const emailRef = useRef<TextInput>(null);
-  const passwordRef = useRef<TextInput>(null);
   const form = useFormik({
     initialValues: { ...getInitialDetails(draft), email: '', password: '' },
     validationSchema: registrationFormSchema,
-    onSubmit: (values) => run(registrationFormSchema.cast(values)),
+    onSubmit: (values) => registration.run(registrationFormSchema.cast(values)),
   });
   const { role, ...textValues } = form.values;
+  const fieldNames = [...DETAIL_FIELD_NAMES[role], 'email', 'password'];
+  const { getFieldProps, formErrorMessage } = useFormFields(form, fieldNames, registration);
   const discardGuard = useDiscardGuard(form.dirty && Object.values(textValues).some(Boolean));
-  const refusedField = refusal && FIELD_BY_REFUSAL_CODE[refusal.code];
-
-  // Focus scrolls the last two fields into view, where a small phone would hide their errors.
-  useEffect(() => {
-    if (refusedField === 'email') emailRef.current?.focus();
-    if (refusedField === 'password') passwordRef.current?.focus();
-  }, [refusedField]);
-
-  async function handleSubmit() {
-    const { email, password, ...detailErrors } = await form.validateForm();
-    const areDetailsValid = Object.keys(detailErrors).length === 0;
-    if (areDetailsValid && (email || password)) (email ? emailRef : passwordRef).current?.focus();
-    await form.submitForm();
-  }
+  const isQuotaExceeded = registration.refusal?.code === 'too_many_requests';
 
   // On a short window the link scrolls with the form, to leave room above the keyboard.
   const signInPrompt = (
@@ -73,46 +57,34 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>) {
 
   return (
     <Screen
-      header={<NavigationHeader onBack={() => navigation.popTo('Welcome')} />}
+      header={<NavigationHeader onBack={navigation.goBack} />}
       footer={
-        <FormActions
-          submitLabel="Create account"
-          isLoading={isRunning}
-          errorMessage={refusedField ? null : errorMessage}
-          onSubmit={handleSubmit}
-        >
+        <>
+          <SubmitButton
+            label="Create account"
+            isLoading={registration.isRunning}
+            errorMessage={isQuotaExceeded ? SIGN_UP_QUOTA_MESSAGE : formErrorMessage}
+            onPress={form.submitForm}
+          />
           {!isShort && signInPrompt}
-        </FormActions>
+        </>
       }
     >
-      <ScreenTitle title="Create your account" subtitle={SUBTITLES[role]} />
+      <ScreenTitle title="Create your account" subtitle={isShort ? undefined : SUBTITLES[role]} />
       <FormikProvider value={form}>
-        <AccountDetailsFields
-          returnKeyType="next"
-          onSubmitEditing={() => emailRef.current?.focus()}
-        />
+        <AccountDetailsFields getFieldProps={getFieldProps} />
         <EmailField
-          ref={emailRef}
+          {...getFieldProps('email')}
           label={role === 'student' ? 'University email' : 'Email'}
-          errorMessage={refusedField === 'email' ? errorMessage : null}
           textContentType="username"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onChangeText={clearError}
-          onSubmitEditing={() => passwordRef.current?.focus()}
         />
         <FormField
-          ref={passwordRef}
-          name="password"
+          {...getFieldProps('password')}
           label="Password"
           icon="lock-closed-outline"
           hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-          errorMessage={refusedField === 'password' ? errorMessage : null}
           isPassword
           autoComplete="new-password"
-          returnKeyType="go"
-          onChangeText={clearError}
-          onSubmitEditing={handleSubmit}
         />
       </FormikProvider>
       {isShort && signInPrompt}

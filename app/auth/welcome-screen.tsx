@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { BrandMark } from '@/src/components/brand/BrandMark';
@@ -10,11 +11,18 @@ import { Text } from '@/src/components/ui/Text';
 import { TextLink } from '@/src/components/ui/TextLink';
 import { useWindowLayout } from '@/src/components/ui/useWindowLayout';
 import { useWasAccountDeleted } from '@/src/hooks/accounts/useAccountDeletion';
+import { useRegistrationDraft } from '@/src/hooks/accounts/useRegistrationDraft';
 import type { AuthScreenProps } from './auth-stack';
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { isShort } = useWindowLayout();
   const wasAccountDeleted = useWasAccountDeleted();
+  // A draft exists at mount only after "Start again". Welcome stays below Register for Android Back.
+  const [isRestarting] = useState(useRegistrationDraft() !== null);
+
+  useEffect(() => {
+    if (isRestarting) navigation.navigate('Register');
+  }, [isRestarting, navigation]);
 
   return (
     <Screen

@@ -22,6 +22,12 @@ const REFUSAL_CODES: Partial<Record<string, AuthRefusalCode>> = {
   'auth/quota-exceeded': 'too_many_requests',
 };
 
+const FIELD_BY_REFUSAL_CODE: Partial<Record<AuthRefusalCode, string>> = {
+  email_in_use: 'email',
+  invalid_email: 'email',
+  weak_password: 'password',
+};
+
 /** Converts a known Firebase Auth error to a `RefusalError` or `ConnectionError`. */
 export function convertAuthError(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) return error;
@@ -30,7 +36,8 @@ export function convertAuthError(error: unknown): unknown {
     return new ConnectionError(message, { cause: error });
   }
   const refusalCode = REFUSAL_CODES[error.code];
-  return refusalCode ? new RefusalError(refusalCode, message) : error;
+  if (!refusalCode) return error;
+  return new RefusalError(refusalCode, message, { field: FIELD_BY_REFUSAL_CODE[refusalCode] });
 }
 
 export function isAuthRefusal(error: unknown, code: AuthRefusalCode): boolean {

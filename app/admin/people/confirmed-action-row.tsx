@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import type { MutationName, RequestFields } from '@skaftin/domain/callables';
 import { ConfirmationSheet } from '@/src/components/ui/ConfirmationSheet';
 import type { IconName } from '@/src/components/ui/Icon';
 import { ListRow } from '@/src/components/ui/ListRow';
-import { useCallableMutation } from '@/src/hooks/data/useCallableMutation';
+import { useConfirmedMutation } from '@/src/hooks/data/useConfirmedMutation';
 
 interface ConfirmedActionRowProps<Name extends MutationName> {
   callable: Name;
@@ -16,22 +15,16 @@ interface ConfirmedActionRowProps<Name extends MutationName> {
   isDestructive?: boolean;
 }
 
-export function ConfirmedActionRow<Name extends MutationName>(
-  props: ConfirmedActionRowProps<Name>,
-) {
-  const { icon, label, isDestructive } = props;
-  const mutation = useCallableMutation(props.callable);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleOpen() {
-    mutation.clearError();
-    setIsConfirming(true);
-  }
-
-  async function handleConfirm() {
-    const { isSuccess } = await mutation.run(props.fields);
-    if (isSuccess) setIsConfirming(false);
-  }
+export function ConfirmedActionRow<Name extends MutationName>({
+  callable,
+  fields,
+  icon,
+  label,
+  question,
+  consequence,
+  isDestructive,
+}: ConfirmedActionRowProps<Name>) {
+  const { openConfirmation, sheetProps } = useConfirmedMutation(callable, fields);
 
   return (
     <>
@@ -39,20 +32,16 @@ export function ConfirmedActionRow<Name extends MutationName>(
         icon={icon}
         tone={isDestructive ? 'error' : 'success'}
         title={label}
-        onPress={handleOpen}
+        onPress={openConfirmation}
       />
       <ConfirmationSheet
+        {...sheetProps}
         testID="action-confirmation"
-        isVisible={isConfirming}
         isDestructive={isDestructive}
         icon={icon}
-        title={props.question}
-        message={props.consequence}
+        title={question}
+        message={consequence}
         confirmLabel={label}
-        isLoading={mutation.isRunning}
-        errorMessage={mutation.errorMessage}
-        onConfirm={handleConfirm}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

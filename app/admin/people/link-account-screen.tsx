@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import type { PersonSummary } from '@skaftin/domain/callables/people';
-import { PagedList } from '@/src/components/people/PagedList';
-import { ReloadErrorBanner } from '@/src/components/people/ReloadErrorBanner';
+import { formatEmail } from '@/src/components/accounts/formatEmail';
 import { Banner } from '@/src/components/ui/Banner';
 import { ConfirmationSheet } from '@/src/components/ui/ConfirmationSheet';
 import { EmptyState } from '@/src/components/ui/EmptyState';
@@ -11,10 +9,12 @@ import { ListRow } from '@/src/components/ui/ListRow';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
 import { SearchField } from '@/src/components/ui/SearchField';
+import { useSheetItem } from '@/src/components/ui/useSheetItem';
 import { useCallableMutation } from '@/src/hooks/data/useCallableMutation';
-import { useIsOnline, usePullToRefresh } from '@/src/hooks/data/useConnection';
 import { usePeopleSearch } from '@/src/hooks/people/usePeopleSearch';
 import type { StackScreenProps } from '../../navigation/stack';
+import { PagedList } from '../paged-list';
+import { RefreshBanner } from '../refresh-banner';
 
 /** What to search for, by the side of the link that the admin started from. */
 const SEARCHES = {
@@ -33,25 +33,29 @@ const SEARCHES = {
   },
 } as const;
 
+interface AccountLink {
+  account: PersonSummary;
+  row: PersonSummary;
+}
+
 export function LinkAccountScreen({ navigation, route }: StackScreenProps<'LinkAccount'>) {
   const { person } = route.params;
   const { filter, title, emptyTitle, emptyMessage } = SEARCHES[person.key.source];
   const surname = person.name.split(' ').at(-1);
   const { people, fieldProps } = usePeopleSearch(filter, surname);
-  const [link, setLink] = useState<{ account: PersonSummary; row: PersonSummary } | null>(null);
+  const { item: link, isOpen, openSheet, closeSheet } = useSheetItem<AccountLink>();
   const linking = useCallableMutation('linkAccount');
-  const isOnline = useIsOnline();
 
   function handleSelect(match: PersonSummary) {
     linking.clearError();
     const isAccount = match.key.source === 'account';
-    setLink(isAccount ? { account: match, row: person } : { account: person, row: match });
+    openSheet(isAccount ? { account: match, row: person } : { account: person, row: match });
   }
 
   async function handleConfirm(userId: string, studentNumber: string) {
     const { isSuccess } = await linking.run({ userId, studentNumber });
     if (!isSuccess) return;
-    setLink(null);
+    closeSheet();
     navigation.goBack();
   }
 
@@ -62,12 +66,11 @@ export function LinkAccountScreen({ navigation, route }: StackScreenProps<'LinkA
         <>
           <NavigationHeader title={title} onBack={navigation.goBack} />
           <SearchField label={emptyTitle} {...fieldProps} />
-          <ReloadErrorBanner query={people} isOnline={isOnline} />
+          <RefreshBanner query={people} />
         </>
       }
     >
       <PagedList
-        {...usePullToRefresh()}
         query={people}
         header={
           <Banner
@@ -80,7 +83,7 @@ export function LinkAccountScreen({ navigation, route }: StackScreenProps<'LinkA
           <ListRow
             initials={getInitials(match.name)}
             title={match.name}
-            caption={[match.studentNumber, match.email].filter(Boolean).join('\n')}
+            caption={[match.studentNumber, formatEmail(match.email)].filter(Boolean).join('\n')}
             onPress={() => handleSelect(match)}
           />
         )}
@@ -88,7 +91,7 @@ export function LinkAccountScreen({ navigation, route }: StackScreenProps<'LinkA
       />
       {link && (
         <ConfirmationSheet
-          isVisible
+          isVisible={isOpen}
           icon="link-outline"
           title="Is this the same person?"
           message="The account gets this student's dining plan and card. This can't be undone."
@@ -96,7 +99,7 @@ export function LinkAccountScreen({ navigation, route }: StackScreenProps<'LinkA
           isLoading={linking.isRunning}
           errorMessage={linking.errorMessage}
           onConfirm={() => handleConfirm(link.account.key.id, link.row.key.id)}
-          onCancel={() => setLink(null)}
+          onCancel={closeSheet}
         >
           <ListGroup>
             <ListRow
@@ -104,7 +107,11 @@ export function LinkAccountScreen({ navigation, route }: StackScreenProps<'LinkA
               title={link.row.name}
               caption={`Roster · ${link.row.key.id}`}
             />
-            <ListRow icon="person-outline" title={link.account.name} caption={link.account.email} />
+            <ListRow
+              icon="person-outline"
+              title={link.account.name}
+              caption={formatEmail(link.account.email)}
+            />
           </ListGroup>
         </ConfirmationSheet>
       )}

@@ -2,23 +2,21 @@ import { useState } from 'react';
 import type { PeopleFilter } from '@skaftin/domain/callables/people';
 import { spacing } from '@/constants/theme';
 import { ActionTile } from '@/src/components/people/ActionTile';
-import { PagedList } from '@/src/components/people/PagedList';
 import { PeopleFilterChips } from '@/src/components/people/PeopleFilterChips';
 import { PersonRow } from '@/src/components/people/PersonRow';
-import { ReloadErrorBanner } from '@/src/components/people/ReloadErrorBanner';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { EqualColumns } from '@/src/components/ui/EqualColumns';
 import { Screen } from '@/src/components/ui/Screen';
 import { SearchField } from '@/src/components/ui/SearchField';
 import { Text } from '@/src/components/ui/Text';
-import { useIsOnline, usePullToRefresh } from '@/src/hooks/data/useConnection';
 import { usePeopleSearch } from '@/src/hooks/people/usePeopleSearch';
 import type { TabScreenProps } from '../../navigation/tabs';
+import { PagedList } from '../paged-list';
+import { RefreshBanner } from '../refresh-banner';
 
 export function PeopleScreen({ navigation }: TabScreenProps<'People'>) {
   const [filter, setFilter] = useState<PeopleFilter>('all');
   const { people, isSearching, fieldProps } = usePeopleSearch(filter);
-  const isOnline = useIsOnline();
 
   function handleShowEveryone() {
     setFilter('all');
@@ -56,12 +54,11 @@ export function PeopleScreen({ navigation }: TabScreenProps<'People'>) {
           </Text>
           <SearchField label="Search people" {...fieldProps} />
           <PeopleFilterChips value={filter} onChange={setFilter} />
-          <ReloadErrorBanner query={people} isOnline={isOnline} />
+          <RefreshBanner query={people} />
         </>
       }
     >
       <PagedList
-        {...usePullToRefresh()}
         testID="people-list"
         query={people}
         header={isSearching ? null : actions}

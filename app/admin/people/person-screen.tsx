@@ -1,21 +1,23 @@
 import type { PersonSummary } from '@skaftin/domain/callables/people';
+import { formatAmount } from '@skaftin/domain/money';
+import { IdentityCard } from '@/src/components/accounts/IdentityCard';
 import { ROLE_LABELS } from '@/src/components/accounts/roleLabels';
 import { PersonDetailList } from '@/src/components/people/PersonDetailList';
-import { PersonHeader } from '@/src/components/people/PersonHeader';
 import { PersonSkeleton } from '@/src/components/people/PersonSkeleton';
 import { RecentActivity } from '@/src/components/people/RecentActivity';
-import { ReloadErrorBanner } from '@/src/components/people/ReloadErrorBanner';
+import { STATUS_BADGES } from '@/src/components/people/statusBadges';
 import { Banner } from '@/src/components/ui/Banner';
+import { GradientCard } from '@/src/components/ui/GradientCard';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
 import { SectionTitle } from '@/src/components/ui/SectionTitle';
-import { BalanceCard } from '@/src/components/wallet/BalanceCard';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useResidences } from '@/src/hooks/campus/useCampusLists';
 import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
-import { useIsOnline, usePullToRefresh } from '@/src/hooks/data/useConnection';
+import { usePullToRefresh } from '@/src/hooks/data/useConnection';
 import type { StackScreenProps } from '../../navigation/stack';
+import { RefreshBanner } from '../refresh-banner';
 import { PersonActions } from './person-actions';
 
 const LINK_NOTICES: Partial<Record<PersonSummary['status'], { message: string; label: string }>> = {
@@ -33,7 +35,6 @@ export function PersonScreen({ navigation, route }: StackScreenProps<'Person'>) 
   const query = useCallableQuery('getPerson', route.params);
   const { timezone } = useCampus().settings;
   const residences = useResidences().data ?? [];
-  const isOnline = useIsOnline();
   const title = query.data && ROLE_LABELS[query.data.summary.role];
 
   return (
@@ -41,7 +42,7 @@ export function PersonScreen({ navigation, route }: StackScreenProps<'Person'>) 
       {...usePullToRefresh()}
       header={<NavigationHeader title={title} onBack={navigation.goBack} />}
     >
-      <ReloadErrorBanner query={query} isOnline={isOnline} />
+      <RefreshBanner query={query} />
       <QueryState query={query} skeleton={<PersonSkeleton />}>
         {(person) => {
           const { summary, rosterRow, balanceCents } = person;
@@ -54,7 +55,11 @@ export function PersonScreen({ navigation, route }: StackScreenProps<'Person'>) 
           };
           return (
             <>
-              <PersonHeader person={summary} />
+              <IdentityCard
+                name={summary.name}
+                caption={summary.studentNumber}
+                badge={STATUS_BADGES[summary.status]}
+              />
               {notice && (
                 <Banner
                   message={notice.message}
@@ -62,7 +67,7 @@ export function PersonScreen({ navigation, route }: StackScreenProps<'Person'>) 
                 />
               )}
               {balanceCents !== null && (
-                <BalanceCard balanceCents={balanceCents} lastUpdatedText={null} />
+                <GradientCard label="Wallet balance" value={formatAmount(balanceCents)} />
               )}
               <SectionTitle title="Details" action={editAction ?? undefined} />
               <PersonDetailList person={person} timezone={timezone} />

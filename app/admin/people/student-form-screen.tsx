@@ -1,14 +1,15 @@
 import { FormikProvider } from 'formik';
 import { useEffect } from 'react';
+import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
+import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { StudentFormFields } from '@/src/components/people/StudentFormFields';
-import { Banner } from '@/src/components/ui/Banner';
-import { Button } from '@/src/components/ui/Button';
 import { DiscardSheet } from '@/src/components/ui/DiscardSheet';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
 import type { SelectOption } from '@/src/components/ui/SelectSheet';
 import { useDiningPlans, useResidences } from '@/src/hooks/campus/useCampusLists';
+import { useIsOnline } from '@/src/hooks/data/useConnection';
 import { NO_DINING_PLAN, useStudentForm } from '@/src/hooks/people/useStudentForm';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import type { StackScreenProps } from '../../navigation/stack';
@@ -18,9 +19,11 @@ const NO_PLAN_OPTION = { value: NO_DINING_PLAN, label: 'No dining plan' };
 export function StudentFormScreen({ navigation, route }: StackScreenProps<'StudentForm'>) {
   const student = route.params?.student;
   const isNew = student === undefined;
-  const { form, savedStudentNumber, isSaving, errorMessage } = useStudentForm(student);
+  const { form, savedStudentNumber, isSaving, getFieldProps, formErrorMessage } =
+    useStudentForm(student);
   const residenceQuery = useResidences();
   const diningPlanQuery = useDiningPlans();
+  const isOnline = useIsOnline();
   const discardGuard = useDiscardGuard(form.dirty && savedStudentNumber === null);
 
   // Navigates after the render that releases the discard guard.
@@ -39,12 +42,15 @@ export function StudentFormScreen({ navigation, route }: StackScreenProps<'Stude
         />
       }
       footer={
-        <>
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
-          <Button label="Save student" isLoading={isSaving} onPress={form.submitForm} />
-        </>
+        <SubmitButton
+          label="Save student"
+          isLoading={isSaving}
+          errorMessage={formErrorMessage}
+          onPress={form.submitForm}
+        />
       }
     >
+      {!isOnline && <OfflineBanner />}
       <QueryState query={residenceQuery}>
         {(residences) => (
           <QueryState query={diningPlanQuery}>
@@ -52,6 +58,7 @@ export function StudentFormScreen({ navigation, route }: StackScreenProps<'Stude
               <FormikProvider value={form}>
                 <StudentFormFields
                   isNew={isNew}
+                  getFieldProps={getFieldProps}
                   residenceOptions={residences.map(createOption)}
                   diningPlanOptions={[...diningPlans.map(createOption), NO_PLAN_OPTION]}
                 />

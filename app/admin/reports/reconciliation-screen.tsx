@@ -1,16 +1,16 @@
-import { StaleDataBanner } from '@/src/components/connection/StaleDataBanner';
 import { ReconciliationView } from '@/src/components/reports/ReconciliationView';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
 import { useCampus } from '@/src/hooks/campus/useCampus';
+import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { usePullToRefresh } from '@/src/hooks/data/useConnection';
-import { useReportQuery } from '@/src/hooks/reports/useReportQuery';
 import type { StackScreenProps } from '../../navigation/stack';
+import { RefreshBanner } from '../refresh-banner';
 
 export function ReconciliationScreen({ navigation }: StackScreenProps<'Reconciliation'>) {
   const { timezone } = useCampus().settings;
-  const query = useReportQuery('getReconciliation', {});
+  const query = useCallableQuery('getReconciliation', {});
   const pullToRefresh = usePullToRefresh();
 
   return (
@@ -18,7 +18,7 @@ export function ReconciliationScreen({ navigation }: StackScreenProps<'Reconcili
       header={<NavigationHeader title="Nightly check" onBack={navigation.goBack} />}
       {...pullToRefresh}
     >
-      {query.staleStatus && <StaleDataBanner {...query.staleStatus} />}
+      <RefreshBanner query={query} />
       <QueryState query={query}>
         {(latest) => <ReconciliationView latest={latest} timezone={timezone} />}
       </QueryState>

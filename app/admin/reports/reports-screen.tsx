@@ -1,25 +1,24 @@
 import { useState } from 'react';
 import { getMonth, type CampusMonth } from '@skaftin/domain/campusTime';
-import { StaleDataBanner } from '@/src/components/connection/StaleDataBanner';
+import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { MonthlyReportView } from '@/src/components/reports/MonthlyReportView';
 import { MonthStepper } from '@/src/components/reports/MonthStepper';
-import { Banner } from '@/src/components/ui/Banner';
-import { Button } from '@/src/components/ui/Button';
 import { GradientCard } from '@/src/components/ui/GradientCard';
 import { ListSkeleton } from '@/src/components/ui/ListSkeleton';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
+import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { usePullToRefresh } from '@/src/hooks/data/useConnection';
 import { useCsvExport } from '@/src/hooks/data/useCsvExport';
-import { useReportQuery } from '@/src/hooks/reports/useReportQuery';
 import type { StackScreenProps } from '../../navigation/stack';
+import { RefreshBanner } from '../refresh-banner';
 
 export function ReportsScreen({ navigation }: StackScreenProps<'Reports'>) {
   const currentMonth = getMonth(useCampusDateTime().date);
   const [month, setMonth] = useState(currentMonth);
-  const query = useReportQuery('getMonthlyReport', { month });
+  const query = useCallableQuery('getMonthlyReport', { month });
   const csvExport = useCsvExport('exportMonthlyReport', { month });
   const pullToRefresh = usePullToRefresh();
 
@@ -29,15 +28,13 @@ export function ReportsScreen({ navigation }: StackScreenProps<'Reports'>) {
   }
 
   const footer = query.data && (
-    <>
-      {csvExport.errorMessage && <Banner tone="error" message={csvExport.errorMessage} />}
-      <Button
-        label="Share as CSV"
-        icon="share-outline"
-        isLoading={csvExport.isRunning}
-        onPress={csvExport.run}
-      />
-    </>
+    <SubmitButton
+      label="Share as CSV"
+      icon="share-outline"
+      isLoading={csvExport.isRunning}
+      errorMessage={csvExport.errorMessage}
+      onPress={csvExport.run}
+    />
   );
   const skeleton = (
     <>
@@ -52,7 +49,7 @@ export function ReportsScreen({ navigation }: StackScreenProps<'Reports'>) {
       footer={footer}
       {...pullToRefresh}
     >
-      {query.staleStatus && <StaleDataBanner {...query.staleStatus} />}
+      <RefreshBanner query={query} />
       <MonthStepper month={month} currentMonth={currentMonth} onChange={handleMonthChange} />
       <QueryState query={query} skeleton={skeleton}>
         {(report) => (

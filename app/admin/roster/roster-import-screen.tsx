@@ -1,4 +1,5 @@
 import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
+import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { RosterFileGuide } from '@/src/components/roster/RosterFileGuide';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
@@ -12,7 +13,7 @@ import { RosterImportFlow } from './roster-import-flow';
 export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImport'>) {
   const { file, picking, templateSharing } = useRosterFile();
   const isOnline = useIsOnline();
-  const errorMessage = picking.errorMessage ?? file?.fileError ?? templateSharing.errorMessage;
+  const errorMessage = picking.errorMessage ?? file?.fileError;
 
   if (file?.preview) {
     return (
@@ -42,11 +43,12 @@ export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImpor
             isLoading={picking.isRunning}
             onPress={picking.run}
           />
-          <Button
+          <SubmitButton
             label="Share the template"
             icon="share-outline"
             variant="secondary"
             isLoading={templateSharing.isRunning}
+            errorMessage={templateSharing.errorMessage}
             onPress={templateSharing.run}
           />
         </>

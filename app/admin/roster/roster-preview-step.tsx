@@ -16,8 +16,13 @@ interface RosterPreviewStepProps {
   onClose: () => void;
 }
 
-export function RosterPreviewStep(props: RosterPreviewStepProps) {
-  const { fileName, categories, onImport, onChooseFile, onClose } = props;
+export function RosterPreviewStep({
+  fileName,
+  categories,
+  onImport,
+  onChooseFile,
+  onClose,
+}: RosterPreviewStepProps) {
   const [category, setCategory] = useState(
     PREVIEW_CATEGORIES.find((candidate) => categories[candidate].count > 0) ?? 'new',
   );

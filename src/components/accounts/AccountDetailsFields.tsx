@@ -1,18 +1,25 @@
 import { useField } from 'formik';
-import { useRef } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
 import {
   REGISTRATION_ROLES,
   type AccountDetails,
   type RegistrationRole,
 } from '@skaftin/domain/callables/accounts';
+import type { GetFieldProps } from '@/src/hooks/forms/useFormFields';
 import { FormField } from '../ui/FormField';
 import { OptionCard } from '../ui/OptionCard';
 import { OptionCardRow } from '../ui/OptionCardRow';
 import { ROLE_ICONS, ROLE_LABELS } from './roleLabels';
 
-/** The return key of the last field, which depends on the role. */
-type AccountDetailsFieldsProps = Pick<TextInputProps, 'returnKeyType' | 'onSubmitEditing'>;
+/** The text fields of each role, in screen order. */
+export const DETAIL_FIELD_NAMES: Record<RegistrationRole, string[]> = {
+  student: ['fullName', 'studentNumber'],
+  scanner: ['fullName'],
+  merchant: ['fullName', 'shopName'],
+};
+
+interface AccountDetailsFieldsProps {
+  getFieldProps: GetFieldProps;
+}
 
 export function getInitialDetails(draft: AccountDetails | null) {
   return {
@@ -24,9 +31,8 @@ export function getInitialDetails(draft: AccountDetails | null) {
 }
 
 /** The fields of `accountDetailsSchema`, for an enclosing Formik form. */
-export function AccountDetailsFields(lastFieldProps: AccountDetailsFieldsProps) {
+export function AccountDetailsFields({ getFieldProps }: AccountDetailsFieldsProps) {
   const [{ value: selectedRole }, , { setValue: setRole }] = useField<RegistrationRole>('role');
-  const roleFieldRef = useRef<TextInput>(null);
 
   return (
     <>
@@ -42,39 +48,29 @@ export function AccountDetailsFields(lastFieldProps: AccountDetailsFieldsProps) 
         ))}
       </OptionCardRow>
       <FormField
-        name="fullName"
+        {...getFieldProps('fullName')}
         label="Full name"
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="name"
-        submitBehavior="submit"
-        returnKeyType="next"
-        onSubmitEditing={() => roleFieldRef.current?.focus()}
-        {...(selectedRole === 'scanner' && lastFieldProps)}
       />
       {selectedRole === 'student' && (
         <FormField
-          ref={roleFieldRef}
-          name="studentNumber"
+          {...getFieldProps('studentNumber')}
           label="Student number"
           icon="card-outline"
           autoCapitalize="characters"
           autoComplete="off"
-          submitBehavior="submit"
-          {...lastFieldProps}
         />
       )}
       {selectedRole === 'merchant' && (
         <FormField
-          ref={roleFieldRef}
-          name="shopName"
+          {...getFieldProps('shopName')}
           label="Shop name"
           icon="storefront-outline"
           hint="Students see this name when they pay."
           autoCapitalize="words"
           autoComplete="organization"
-          submitBehavior="submit"
-          {...lastFieldProps}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { PendingAccount } from '@skaftin/domain/callables/accounts';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { formatEmail } from './formatEmail';
 import { ROLE_ICONS, ROLE_LABELS } from './roleLabels';
 
 interface AccountRowProps extends Pick<ListRowProps, 'isFlush'> {
@@ -18,7 +19,7 @@ export function AccountRow({ account, isFlush }: AccountRowProps) {
       icon={ROLE_ICONS[role]}
       tone={role === 'merchant' ? 'warning' : 'accent'}
       title={getAccountName(account)}
-      caption={`${roleLine}\n${email}`}
+      caption={`${roleLine}\n${formatEmail(email)}`}
       isFlush={isFlush}
     />
   );

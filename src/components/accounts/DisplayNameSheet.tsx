@@ -1,9 +1,9 @@
 import { FormikProvider, useFormik } from 'formik';
 import { object } from 'yup';
 import { fullNameSchema } from '@skaftin/domain/fieldSchemas';
+import { SubmitButton } from '../forms/SubmitButton';
 import { BottomSheet } from '../ui/BottomSheet';
 import { FormField } from '../ui/FormField';
-import { FormActions } from './FormActions';
 
 const formSchema = object({ displayName: fullNameSchema });
 
@@ -37,6 +37,14 @@ export function DisplayNameSheet({
       isVisible={isVisible}
       title="Edit your name"
       isDismissible={!isLoading}
+      footer={
+        <SubmitButton
+          label="Save name"
+          isLoading={isLoading}
+          errorMessage={errorMessage}
+          onPress={form.submitForm}
+        />
+      }
       onClose={onClose}
     >
       <FormikProvider value={form}>
@@ -52,12 +60,6 @@ export function DisplayNameSheet({
           onSubmitEditing={form.submitForm}
         />
       </FormikProvider>
-      <FormActions
-        submitLabel="Save name"
-        isLoading={isLoading}
-        errorMessage={errorMessage}
-        onSubmit={form.submitForm}
-      />
     </BottomSheet>
   );
 }

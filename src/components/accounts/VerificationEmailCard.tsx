@@ -4,6 +4,7 @@ import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { useWindowLayout } from '../ui/useWindowLayout';
+import { formatEmail } from './formatEmail';
 
 const BADGES = {
   sending: { label: 'Sending link…', icon: 'time-outline', tone: 'accent' },
@@ -23,7 +24,7 @@ export function VerificationEmailCard({ email, status }: VerificationEmailCardPr
   return (
     <Card style={styles.card}>
       <Text variant={isNarrow ? 'label' : 'row'} align="center">
-        {email}
+        {formatEmail(email)}
       </Text>
       <Badge {...BADGES[status]} />
     </Card>

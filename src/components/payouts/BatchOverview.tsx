@@ -31,7 +31,7 @@ export function BatchOverview({ batch, withdrawals, timezone }: BatchOverviewPro
       ) : (
         <Banner
           title="Pay the bank file once"
-          message="Upload it unedited: spreadsheets drop leading zeros. Then tap each withdrawal to mark it paid or failed."
+          message="Upload it unedited, then tap each withdrawal to mark it paid or failed."
         />
       )}
     </View>

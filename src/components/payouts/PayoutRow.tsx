@@ -14,12 +14,16 @@ export function PayoutRow({ withdrawal, onPress }: PayoutRowProps) {
   const { status, shopName, amountCents, bankAccount, providerRef, failureReason } = withdrawal;
   const { label, tone, icon } = WITHDRAWAL_STATUS_STYLES[status];
   const isProcessing = status === 'processing';
+  // Deleting a merchant clears the holder and account number of their settled withdrawals.
+  const caption = isProcessing
+    ? formatBankAccount(bankAccount)
+    : (failureReason ?? providerRef ?? bankAccount.bank);
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={shopName}
-      caption={failureReason ?? providerRef ?? formatBankAccount(bankAccount)}
+      caption={caption}
       value={formatAmount(amountCents)}
       badge={{ label: isProcessing ? 'To pay' : label, tone }}
       onPress={isProcessing ? onPress : undefined}

@@ -56,5 +56,5 @@ export function PayoutsOverview({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.lg, paddingBottom: spacing.md },
+  container: { gap: spacing.lg },
 });

@@ -4,9 +4,8 @@ import { formatBankAccount } from '@skaftin/domain/banks';
 import { failureReasonSchema, payoutReferenceSchema } from '@skaftin/domain/callables/withdrawals';
 import { formatAmount } from '@skaftin/domain/money';
 import type { Withdrawal } from '@skaftin/domain/withdrawals';
-import { Banner } from '../ui/Banner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SettlementFields, type SettlementStatus } from './SettlementFields';
@@ -26,6 +25,7 @@ const formSchema = lazy(({ status }: SettlementValues) =>
 
 interface SettlementSheetProps {
   isVisible: boolean;
+  /** Must be `processing`: only then are its `holder` and `accountLast4` certain to be set. */
   withdrawal: Withdrawal;
   isLoading: boolean;
   errorMessage: string | null;
@@ -50,15 +50,13 @@ export function SettlementSheet({
   const { status } = form.values;
 
   const footer = (
-    <>
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
-      <Button
-        label={`Mark as ${status}`}
-        variant={status === 'paid' ? 'primary' : 'destructive'}
-        isLoading={isLoading}
-        onPress={form.submitForm}
-      />
-    </>
+    <SubmitButton
+      label={`Mark as ${status}`}
+      variant={status === 'paid' ? 'primary' : 'destructive'}
+      isLoading={isLoading}
+      errorMessage={errorMessage}
+      onPress={form.submitForm}
+    />
   );
 
   return (

@@ -19,7 +19,8 @@ interface AuditRowProps {
 export function AuditRow({ entry, timezone }: AuditRowProps) {
   const subjectName = entry.subjectName ?? (entry.userId && 'Deleted account');
   const subject = [subjectName, entry.studentNumber].filter(Boolean).join(' · ');
-  const origin = `By ${entry.adminName ?? 'a former admin'} · ${formatTimestamp(entry.createdAt, timezone)}`;
+  const unbreakableTime = formatTimestamp(entry.createdAt, timezone).replace(/ /g, '\u00A0');
+  const origin = `By ${entry.adminName ?? 'a former admin'} on ${unbreakableTime}`;
   return (
     <ListRow
       {...CATEGORY_TILES[entry.category]}

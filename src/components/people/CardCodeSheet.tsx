@@ -1,4 +1,4 @@
-import { Formik } from 'formik';
+import { FormikProvider, useFormik } from 'formik';
 import { object } from 'yup';
 import { cardCodeSchema } from '@skaftin/domain/callables/people';
 import type { StudentFields } from '@skaftin/domain/roster';
@@ -21,43 +21,49 @@ interface CardCodeSheetProps {
   onClose: () => void;
 }
 
-export function CardCodeSheet(props: CardCodeSheetProps) {
-  const { student, initialText, isLoading } = props;
+export function CardCodeSheet({
+  student,
+  initialText,
+  submitLabel,
+  isLoading,
+  errorMessage,
+  onChangeText,
+  onSubmit,
+  onClose,
+}: CardCodeSheetProps) {
+  const form = useFormik({
+    initialValues: { cardCode: initialText ?? '' },
+    enableReinitialize: true,
+    validationSchema: formSchema,
+    onSubmit: (values) => onSubmit(formSchema.cast(values).cardCode),
+  });
+
   return (
     <BottomSheet
       isVisible={initialText !== null}
       title="New student card"
       isDismissible={!isLoading}
-      onClose={props.onClose}
+      footer={<Button label={submitLabel} isLoading={isLoading} onPress={form.submitForm} />}
+      onClose={onClose}
     >
       <Text color="textSecondary">
         For {student.fullName}.
         {student.cardCode !== null && ` Their old card, ${student.cardCode}, will stop working.`}
       </Text>
-      <Formik
-        initialValues={{ cardCode: initialText ?? '' }}
-        enableReinitialize
-        validationSchema={formSchema}
-        onSubmit={(values) => props.onSubmit(formSchema.cast(values).cardCode)}
-      >
-        {({ submitForm }) => (
-          <>
-            <FormField
-              name="cardCode"
-              label="Card code"
-              icon="barcode-outline"
-              hint="The code printed under the barcode."
-              autoFocus={initialText === ''}
-              autoCapitalize="characters"
-              autoComplete="off"
-              returnKeyType="done"
-              errorMessage={props.errorMessage}
-              onChangeText={props.onChangeText}
-            />
-            <Button label={props.submitLabel} isLoading={isLoading} onPress={submitForm} />
-          </>
-        )}
-      </Formik>
+      <FormikProvider value={form}>
+        <FormField
+          name="cardCode"
+          label="Card code"
+          icon="barcode-outline"
+          hint="The code printed under the barcode."
+          autoFocus={initialText === ''}
+          autoCapitalize="characters"
+          autoComplete="off"
+          returnKeyType="done"
+          errorMessage={errorMessage}
+          onChangeText={onChangeText}
+        />
+      </FormikProvider>
     </BottomSheet>
   );
 }

@@ -9,7 +9,7 @@ const FILTER_CHIPS: { filter: PeopleFilter; label: string }[] = [
   { filter: 'merchant', label: 'Merchants' },
   { filter: 'admin', label: 'Admins' },
   { filter: 'unregistered', label: 'No account' },
-  { filter: 'pending', label: 'Waiting' },
+  { filter: 'pending', label: 'Pending' },
   { filter: 'suspended', label: 'Suspended' },
   { filter: 'rejected', label: 'Rejected' },
 ];

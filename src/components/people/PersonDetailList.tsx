@@ -1,5 +1,6 @@
 import type { PersonDetails } from '@skaftin/domain/callables/people';
 import { formatDate, getCampusDateTime } from '@skaftin/domain/campusTime';
+import { formatEmail } from '../accounts/formatEmail';
 import { DetailList, type DetailItem } from '../ui/DetailList';
 
 interface PersonDetailListProps {
@@ -18,9 +19,9 @@ export function PersonDetailList({ person, timezone }: PersonDetailListProps) {
       createItem('Student card', rosterRow.cardCode),
     );
   }
-  items.push(createItem('Email', summary.email));
+  items.push(createItem('Email', formatEmail(summary.email)));
   if (rosterRow && rosterRow.email !== summary.email) {
-    items.push(createItem('Roster email', rosterRow.email));
+    items.push(createItem('Roster email', formatEmail(rosterRow.email)));
   }
   if (account && account.registeredName !== summary.name) {
     const label = summary.role === 'merchant' ? 'Owner' : 'Registered as';

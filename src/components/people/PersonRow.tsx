@@ -1,7 +1,8 @@
 import type { PersonSummary } from '@skaftin/domain/callables/people';
+import { ROLE_LABELS } from '../accounts/roleLabels';
 import { getInitials } from '../ui/getInitials';
 import { ListRow } from '../ui/ListRow';
-import { formatNumberOrRole, STATUS_BADGES } from './personLabels';
+import { STATUS_BADGES } from './statusBadges';
 
 interface PersonRowProps {
   person: PersonSummary;
@@ -9,11 +10,11 @@ interface PersonRowProps {
 }
 
 export function PersonRow({ person, onPress }: PersonRowProps) {
-  const { name, role, status } = person;
+  const { name, role, status, studentNumber } = person;
   return (
     <ListRow
       title={name}
-      caption={formatNumberOrRole(person)}
+      caption={studentNumber ?? ROLE_LABELS[role]}
       icon={role === 'merchant' ? 'storefront-outline' : undefined}
       initials={getInitials(name)}
       tone={status === 'active' ? 'accent' : 'neutral'}

@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, size, spacing } from '@/constants/theme';
+import { Card } from '../ui/Card';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { Skeleton } from '../ui/Skeleton';
 
 export function PersonSkeleton() {
   return (
     <>
-      <View style={styles.header}>
+      <Card style={styles.header}>
         <Skeleton width={size.tileLarge} height={size.tileLarge} borderRadius={radius.full} />
         <View style={styles.lines}>
           <Skeleton width="80%" height={22} />
           <Skeleton width="55%" height={14} />
         </View>
-      </View>
+      </Card>
       <ListSkeleton rowCount={5} />
     </>
   );

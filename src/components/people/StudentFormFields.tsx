@@ -1,25 +1,26 @@
 import { useFormikContext } from 'formik';
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
+import type { GetFieldProps } from '@/src/hooks/forms/useFormFields';
 import type { StudentFormValues } from '@/src/hooks/people/useStudentForm';
+import { EmailField } from '../forms/EmailField';
 import { FormField } from '../ui/FormField';
 import { SelectField } from '../ui/SelectField';
 import type { SelectOption } from '../ui/SelectSheet';
 
 interface StudentFormFieldsProps {
   isNew: boolean;
+  getFieldProps: GetFieldProps;
   residenceOptions: SelectOption[];
   diningPlanOptions: SelectOption[];
 }
 
 export function StudentFormFields({
   isNew,
+  getFieldProps,
   residenceOptions,
   diningPlanOptions,
 }: StudentFormFieldsProps) {
   const { values, touched, errors, setFieldValue } = useFormikContext<StudentFormValues>();
-  const nameInput = useRef<TextInput>(null);
-  const emailInput = useRef<TextInput>(null);
 
   function getSelectProps(name: 'residenceId' | 'diningPlanId') {
     return {
@@ -33,38 +34,28 @@ export function StudentFormFields({
   return (
     <>
       <FormField
-        name="studentNumber"
+        {...getFieldProps('studentNumber')}
         label="Student number"
         icon="card-outline"
         isDisabled={!isNew}
         hint={isNew ? undefined : "A student number can't be changed."}
         autoCapitalize="characters"
         autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => nameInput.current?.focus()}
       />
       <FormField
-        ref={nameInput}
-        name="fullName"
+        {...getFieldProps('fullName')}
         label="Full name"
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => emailInput.current?.focus()}
       />
-      <FormField
-        ref={emailInput}
-        name="email"
-        label="Email"
-        icon="mail-outline"
+      {/* Pickers follow, so Return only closes the keyboard. */}
+      <EmailField
+        {...getFieldProps('email')}
         hint="The address they register with."
-        keyboardType="email-address"
-        autoCapitalize="none"
         autoComplete="off"
         returnKeyType="done"
+        onSubmitEditing={Keyboard.dismiss}
       />
       <SelectField
         {...getSelectProps('residenceId')}
@@ -80,12 +71,11 @@ export function StudentFormFields({
       />
       {isNew && (
         <FormField
-          name="cardCode"
+          {...getFieldProps('cardCode')}
           label="Card code (optional)"
           icon="barcode-outline"
           autoCapitalize="characters"
           autoComplete="off"
-          returnKeyType="done"
         />
       )}
     </>

@@ -1,13 +1,9 @@
 import type { NamedMismatch } from '@skaftin/domain/callables/reports';
+import { ROLE_ICONS, ROLE_LABELS } from '../accounts/roleLabels';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { FundsTable } from './FundsTable';
-
-const OWNER_ROW_PROPS = {
-  student: { icon: 'school-outline', caption: 'Student' },
-  merchant: { icon: 'storefront-outline', caption: 'Shop' },
-} as const;
 
 interface MismatchCardProps {
   mismatch: NamedMismatch;
@@ -18,10 +14,11 @@ export function MismatchCard({ mismatch }: MismatchCardProps) {
   return (
     <Card>
       <ListRow
-        {...OWNER_ROW_PROPS[ownerRole]}
+        icon={ROLE_ICONS[ownerRole]}
         isFlush
         tone="error"
         title={ownerName ?? 'Deleted account'}
+        caption={ROLE_LABELS[ownerRole]}
       />
       <FundsTable
         lines={[

@@ -1,15 +1,12 @@
-import { MEALS } from '@skaftin/domain/campus';
-import { formatAmount, formatCount, formatQuantity } from '@skaftin/domain/money';
+import { sumBy } from 'es-toolkit/math';
+import { formatAmount, formatQuantity } from '@skaftin/domain/money';
 import {
   getAdmissionTotal,
   getFundsIdentity,
   getNetRevenueCents,
   type MerchantRevenue,
   type MonthlyReport,
-  type ResidenceAdmissions,
 } from '@skaftin/domain/reports';
-import { sumBy } from 'es-toolkit/math';
-import { MEAL_LABELS } from '../meals/mealLabels';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { GradientCard } from '../ui/GradientCard';
@@ -17,6 +14,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionTitle } from '../ui/SectionTitle';
 import { FundsTable } from './FundsTable';
+import { ResidenceMealsRow } from './ResidenceMealsRow';
 
 interface MonthlyReportViewProps {
   report: MonthlyReport;
@@ -66,12 +64,7 @@ export function MonthlyReportView({ report, onOpenReconciliation }: MonthlyRepor
           />
         )}
         {residences.map((residence) => (
-          <ListRow
-            key={residence.residenceId}
-            title={residence.name}
-            caption={formatMealCounts(residence)}
-            value={formatCount(getAdmissionTotal(residence))}
-          />
+          <ResidenceMealsRow key={residence.residenceId} residence={residence} />
         ))}
       </ListGroup>
 
@@ -95,12 +88,6 @@ export function MonthlyReportView({ report, onOpenReconciliation }: MonthlyRepor
         ))}
       </ListGroup>
     </>
-  );
-}
-
-function formatMealCounts(residence: ResidenceAdmissions): string {
-  return MEALS.map((meal) => `${MEAL_LABELS[meal]}\u00A0${formatCount(residence[meal])}`).join(
-    ' · ',
   );
 }
 

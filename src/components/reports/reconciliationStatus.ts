@@ -32,8 +32,8 @@ const STATUSES = {
     icon: 'time-outline',
     tone: 'warning',
     resultStatus: 'pending',
-    title: 'Books check overdue',
-    message: "The nightly check hasn't run for more than a day. Ask your IT team to look into it.",
+    title: 'Nightly check overdue',
+    message: "It hasn't run for more than a day. Ask your IT team to look into it.",
   },
   unchecked: {
     icon: 'shield-outline',

@@ -22,37 +22,42 @@ interface PreviewSummaryProps {
   onChangeShouldRemovePlans: (shouldRemovePlans: boolean) => void;
 }
 
-export function PreviewSummary(props: PreviewSummaryProps) {
-  const { categories, selectedCategory } = props;
+export function PreviewSummary({
+  fileName,
+  categories,
+  selectedCategory,
+  shouldRemovePlans,
+  onSelectCategory,
+  onChangeShouldRemovePlans,
+}: PreviewSummaryProps) {
+  const nonEmptyCategories = PREVIEW_CATEGORIES.filter((name) => categories[name].count > 0);
   return (
     <>
       <GradientCard
         label="Students to add or change"
         value={formatCount(categories.new.count + categories.changed.count)}
-        caption={props.fileName}
+        caption={fileName}
       />
       {categories.absent.count > 0 && (
         <ListGroup>
           <SwitchRow
             title="Remove dining plans"
             caption={`From ${formatQuantity(categories.absent.count, 'student')} not in this file`}
-            value={props.shouldRemovePlans}
-            onChange={props.onChangeShouldRemovePlans}
+            value={shouldRemovePlans}
+            onChange={onChangeShouldRemovePlans}
           />
         </ListGroup>
       )}
       <View>
         <ChipRow>
-          {PREVIEW_CATEGORIES.filter((category) => categories[category].count > 0).map(
-            (category) => (
-              <Chip
-                key={category}
-                label={`${CATEGORY_STYLES[category].label} ${formatCount(categories[category].count)}`}
-                isSelected={category === selectedCategory}
-                onPress={() => props.onSelectCategory(category)}
-              />
-            ),
-          )}
+          {nonEmptyCategories.map((category) => (
+            <Chip
+              key={category}
+              label={`${CATEGORY_STYLES[category].label} ${formatCount(categories[category].count)}`}
+              isSelected={category === selectedCategory}
+              onPress={() => onSelectCategory(category)}
+            />
+          ))}
         </ChipRow>
         <Text variant="caption" color="textSecondary">
           {CATEGORY_STYLES[selectedCategory].description}

@@ -1,14 +1,16 @@
-import type { RefusalError } from '@skaftin/domain/refusals';
+import { useFormikContext } from 'formik';
+import type { Submission } from '@/src/hooks/forms/useFormFields';
 import { FormField } from '../ui/FormField';
 import type { IconName } from '../ui/Icon';
 
 interface UniqueNameFieldProps {
   icon: IconName;
   placeholder: string;
-  saveStatus: { refusal: RefusalError | null; errorMessage: string | null; clearError: () => void };
+  saveStatus: Submission;
 }
 
 export function UniqueNameField({ icon, placeholder, saveStatus }: UniqueNameFieldProps) {
+  const { submitForm } = useFormikContext();
   return (
     <FormField
       name="name"
@@ -20,6 +22,7 @@ export function UniqueNameField({ icon, placeholder, saveStatus }: UniqueNameFie
       returnKeyType="done"
       errorMessage={saveStatus.refusal?.code === 'duplicate_name' ? saveStatus.errorMessage : null}
       onChangeText={saveStatus.clearError}
+      onSubmitEditing={submitForm}
     />
   );
 }

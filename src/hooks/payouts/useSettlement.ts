@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import type { Withdrawal } from '@skaftin/domain/withdrawals';
 import type { SettlementValues } from '@/src/components/payouts/SettlementSheet';
+import { useSheetItem } from '@/src/components/ui/useSheetItem';
 import { useServices } from '@/src/contexts/ServicesContext';
 import { useCallableMutation } from '../data/useCallableMutation';
 
@@ -9,8 +9,8 @@ export function useSettlement() {
   const { haptics } = useServices();
   const markPaid = useCallableMutation('markWithdrawalPaid');
   const markFailed = useCallableMutation('markWithdrawalFailed');
-  const [withdrawal, setWithdrawal] = useState<Withdrawal | null>(null);
-  const [isVisible, setIsVisible] = useState(false);
+  const sheet = useSheetItem<Withdrawal>();
+  const withdrawal = sheet.item;
 
   function clearErrors() {
     markPaid.clearError();
@@ -19,8 +19,7 @@ export function useSettlement() {
 
   function openSheet(selectedWithdrawal: Withdrawal) {
     clearErrors();
-    setWithdrawal(selectedWithdrawal);
-    setIsVisible(true);
+    sheet.openSheet(selectedWithdrawal);
   }
 
   async function submitSettlement(withdrawalId: string, values: SettlementValues) {
@@ -30,18 +29,18 @@ export function useSettlement() {
         ? await markPaid.run({ withdrawalId, reference: values.reference })
         : await markFailed.run({ withdrawalId, reason: values.reason });
     haptics.playHaptic(result.isSuccess ? 'success' : 'error');
-    if (result.isSuccess) setIsVisible(false);
+    if (result.isSuccess) sheet.closeSheet();
   }
 
   return {
     openSheet,
     sheetProps: withdrawal && {
       withdrawal,
-      isVisible,
+      isVisible: sheet.isOpen,
       isLoading: markPaid.isRunning || markFailed.isRunning,
       errorMessage: markPaid.errorMessage ?? markFailed.errorMessage,
       onSubmit: (values: SettlementValues) => submitSettlement(withdrawal.id, values),
-      onClose: () => setIsVisible(false),
+      onClose: sheet.closeSheet,
     },
   };
 }

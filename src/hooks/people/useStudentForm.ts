@@ -1,11 +1,10 @@
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { object, string } from 'yup';
 import { studentFieldSchemas } from '@skaftin/domain/callables/people';
-import { RefusalError } from '@skaftin/domain/refusals';
 import type { StudentFields } from '@skaftin/domain/roster';
-import { getErrorMessage } from '@/src/messages/errorMessages';
 import { useCallableMutation } from '../data/useCallableMutation';
+import { useFormFields } from '../forms/useFormFields';
 
 /** The form's value for a `diningPlanId` of `null`. No id contains an underscore. */
 export const NO_DINING_PLAN = 'no_plan';
@@ -23,39 +22,26 @@ const formSchema = object({
 export function useStudentForm(student: StudentFields | undefined) {
   const saving = useCallableMutation('saveStudent');
   const [savedStudentNumber, setSavedStudentNumber] = useState<string | null>(null);
-  const refusedField = useRef<{ name: string; value: unknown; message: string } | null>(null);
 
   const form = useFormik<StudentFormValues>({
     initialValues: getInitialValues(student),
     validationSchema: formSchema,
-    // Keeps the server's refusal beside its field until that field changes.
-    validate(values: Record<string, string>) {
-      const field = refusedField.current;
-      return field && values[field.name] === field.value ? { [field.name]: field.message } : {};
-    },
-    async onSubmit(values: Record<string, string>, { validateForm }) {
+    async onSubmit(values) {
       const fields = formSchema.cast(values);
       const diningPlanId = fields.diningPlanId === NO_DINING_PLAN ? null : fields.diningPlanId;
       const result = await saving.run({ ...fields, diningPlanId, isNew: student === undefined });
-      if (result.isSuccess) {
-        setSavedStudentNumber(fields.studentNumber);
-      } else if (result.error instanceof RefusalError && result.error.details.field) {
-        const name = result.error.details.field;
-        refusedField.current = {
-          name,
-          value: values[name],
-          message: getErrorMessage(result.error),
-        };
-        await validateForm();
-      }
+      if (result.isSuccess) setSavedStudentNumber(fields.studentNumber);
     },
   });
+  const fieldNames = student
+    ? ['fullName', 'email']
+    : ['studentNumber', 'fullName', 'email', 'cardCode'];
 
   return {
     form,
     savedStudentNumber,
     isSaving: saving.isRunning,
-    errorMessage: saving.refusal?.details.field ? null : saving.errorMessage,
+    ...useFormFields(form, fieldNames, saving),
   };
 }
 

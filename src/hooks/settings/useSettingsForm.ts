@@ -22,8 +22,7 @@ export function useSettingsForm<Values extends FormikValues>({
   const { haptics } = useServices();
   const [isClosing, setIsClosing] = useState(false);
 
-  async function closeOnSuccess(pendingResult: Promise<ActionResult<unknown>>) {
-    const { isSuccess } = await pendingResult;
+  function handleResult({ isSuccess }: ActionResult<unknown>) {
     haptics.playHaptic(isSuccess ? 'success' : 'error');
     if (isSuccess) setIsClosing(true);
   }
@@ -31,7 +30,7 @@ export function useSettingsForm<Values extends FormikValues>({
   const form = useFormik<Values>({
     initialValues,
     validationSchema: schema,
-    onSubmit: (values) => closeOnSuccess(onSave(schema.cast(values))),
+    onSubmit: (values) => onSave(schema.cast(values)).then(handleResult),
   });
   const discardGuard = useDiscardGuard(form.dirty && !isClosing);
 
@@ -40,5 +39,5 @@ export function useSettingsForm<Values extends FormikValues>({
     if (isClosing) navigation.goBack();
   }, [isClosing, navigation]);
 
-  return { form, discardGuard, isClosing, closeOnSuccess };
+  return { form, discardGuard, isClosing, handleResult };
 }

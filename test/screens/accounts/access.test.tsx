@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { createAdmin, createEmail, createScanner, createStudent } from '@/test/fixtures/accounts';
+import { act, screen } from '@testing-library/react-native';
+import { createEmail, createScanner, createStudent } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
-import { getEmailLinks, getUser } from '@/test/fixtures/registration';
+import { getEmailLinks } from '@/test/fixtures/registration';
 import { submitSignIn } from '@/test/support/accountForms';
+import { registerCleanup } from '@/test/support/cleanup';
 import { pressButton, typeInto } from '@/test/support/interactions';
 import { launchApp } from '@/test/support/launchApp';
 
@@ -58,13 +59,23 @@ test.each([
   expect(await screen.findByRole('button', { name: 'Create an account' })).toBeOnTheScreen();
 });
 
-test('an admin rejects a pending account after confirming', async () => {
-  const scanner = await createScanner(campus, { status: 'pending' });
-  await launchApp(campus, { account: await createAdmin(campus) });
-  await pressButton('Reject Sibongile Dlamini');
+test('the saved balance shows before Firebase Auth has finished starting', async () => {
+  const student = await createStudent(campus, { balanceCents: 1250 });
+  const phone = await launchApp(campus, { account: student });
+  await screen.findByText('R12.50');
+  delayAuthStartup(phone.device.services.storage);
 
-  await pressButton('Reject account');
+  await phone.restart();
 
-  expect(await screen.findByText('No one is waiting')).toBeOnTheScreen();
-  expect(await getUser(campus, scanner)).toMatchObject({ status: 'rejected' });
+  expect(await screen.findByText('R12.50')).toBeOnTheScreen();
 });
+
+/** Holds Firebase Auth's read of its persisted user until the test has ended. */
+function delayAuthStartup(storage) {
+  const { getItem } = storage;
+  const testEnd = new Promise((resolve) => registerCleanup(() => act(async () => resolve())));
+  jest.spyOn(storage, 'getItem').mockImplementation(async (key) => {
+    if (key.startsWith('firebase:authUser')) await testEnd;
+    return getItem(key);
+  });
+}

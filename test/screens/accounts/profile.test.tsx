@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { formatEmail } from '@/src/components/accounts/formatEmail';
 import { createMerchant, createStudent } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
 import { getUser } from '@/test/fixtures/registration';
@@ -30,7 +31,8 @@ describe('Profile', () => {
   test("shows a student's number, email, role, residence and plan", async () => {
     await openProfile(student);
 
-    for (const text of ['MKNLER004', student.email, 'Student', 'Protea House', 'Full board']) {
+    const emailText = formatEmail(student.email);
+    for (const text of ['MKNLER004', emailText, 'Student', 'Protea House', 'Full board']) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
   });

@@ -85,7 +85,8 @@ test('adds a student and opens their details', async () => {
 
   await pressButton('Save student');
 
-  expect(await screen.findByText('Student · NDLSIP020')).toBeOnTheScreen();
+  await screen.findByText('Link an account');
+  expect(screen.getByText('NDLSIP020')).toBeOnTheScreen();
 });
 
 test('shows an edited plan on the details screen', async () => {
@@ -107,9 +108,8 @@ test('keeps a taken email in the form, with the reason', async () => {
   await pressButton('Save student');
 
   expect(
-    await screen.findByText('Another student on the roster has this email address.'),
-  ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Email')).toHaveDisplayValue('taken@roster.example');
+    await screen.findByHintText('Another student on the roster has this email address.'),
+  ).toHaveDisplayValue('taken@roster.example');
 });
 
 test('replaces a card with a scanned one', async () => {

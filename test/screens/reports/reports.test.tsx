@@ -65,7 +65,7 @@ test('Home warns when the last reconciliation is two days old', async () => {
 
   await launchAsAdmin(campus);
 
-  expect(await screen.findByRole('alert', { name: 'Books check overdue' })).toBeOnTheScreen();
+  expect(await screen.findByRole('alert', { name: 'Nightly check overdue' })).toBeOnTheScreen();
 });
 
 describe("the previous month's report", () => {

@@ -17,13 +17,21 @@ async function enterVoucherValue(digits) {
   for (const digit of digits) await pressButton(digit);
 }
 
-test('a new voucher value is saved after a confirmation that shows both values', async () => {
+test('the confirmation of a voucher value shows the old and new values', async () => {
   await openSettings();
   await enterVoucherValue('50');
+
   await pressButton('Continue');
+
   expect(await screen.findByTestId('voucher-value-confirmation')).toHaveTextContent(
     /Old valueR45\.00New valueR50\.00/,
   );
+});
+
+test('a confirmed voucher value appears in Settings', async () => {
+  await openSettings();
+  await enterVoucherValue('50');
+  await pressButton('Continue');
 
   await pressButton('Change to R50.00');
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import type { PendingAccount } from '@skaftin/domain/callables/accounts';
+import { spacing } from '@/constants/theme';
 import { AccountRow, getAccountName } from '@/src/components/accounts/AccountRow';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
-import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { Card } from '@/src/components/ui/Card';
 import { ConfirmationSheet } from '@/src/components/ui/ConfirmationSheet';
+import { EqualColumns } from '@/src/components/ui/EqualColumns';
 import { useCallableMutation } from '@/src/hooks/data/useCallableMutation';
 
 interface PendingAccountCardProps {
@@ -38,7 +39,7 @@ export function PendingAccountCard({ account, onDecided }: PendingAccountCardPro
     <Card>
       <AccountRow account={account} isFlush />
       {activation.errorMessage ? <Banner tone="error" message={activation.errorMessage} /> : null}
-      <ButtonRow>
+      <EqualColumns minColumnWidth={104} gap={spacing.md}>
         <Button
           label="Reject"
           accessibilityLabel={`Reject ${name}`}
@@ -53,12 +54,12 @@ export function PendingAccountCard({ account, onDecided }: PendingAccountCardPro
           isLoading={activation.isRunning}
           onPress={() => submitDecision(activation, `${name} is now active.`)}
         />
-      </ButtonRow>
+      </EqualColumns>
       <ConfirmationSheet
         isVisible={isConfirming}
         icon="person-remove-outline"
         title={`Reject ${name}?`}
-        message={`${account.email} won't be able to use Skaftin as a ${account.role}. They can register again.`}
+        message={`They won't be able to use Skaftin as a ${account.role}, but they can register again.`}
         confirmLabel="Reject account"
         isDestructive
         isLoading={rejection.isRunning}

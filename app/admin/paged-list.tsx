@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { ListGroupItem } from '@/src/components/ui/ListGroupItem';
+import { ListSkeleton } from '@/src/components/ui/ListSkeleton';
+import { QueryState } from '@/src/components/ui/QueryState';
+import { listContentStyle } from '@/src/components/ui/Screen';
+import { ThemedRefreshControl } from '@/src/components/ui/ThemedRefreshControl';
 import type { QueryResult } from '@/src/hooks/data/queryResult';
-import { ListGroupItem } from '../ui/ListGroupItem';
-import { ListSkeleton } from '../ui/ListSkeleton';
-import { QueryState } from '../ui/QueryState';
-import { listContentStyle } from '../ui/Screen';
-import { ThemedRefreshControl } from '../ui/ThemedRefreshControl';
+import { usePullToRefresh } from '@/src/hooks/data/useConnection';
 
 interface PagedListProps<Item> {
   query: QueryResult<Item[]> & { isLoadingNextPage: boolean; loadNextPage(): void };
@@ -14,20 +15,25 @@ interface PagedListProps<Item> {
   renderRow: (item: Item) => ReactNode;
   header?: ReactElement | null;
   emptyState: ReactNode;
-  isRefreshing: boolean;
-  onRefresh: () => void;
   testID?: string;
 }
 
-export function PagedList<Item>(props: PagedListProps<Item>) {
-  const { query, renderRow } = props;
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderRow,
+  header,
+  emptyState,
+  testID,
+}: PagedListProps<Item>) {
+  const { isRefreshing, onRefresh } = usePullToRefresh();
   const items = query.data ?? [];
 
   return (
     <FlatList
-      testID={props.testID}
+      testID={testID}
       data={items}
-      keyExtractor={props.getKey}
+      keyExtractor={getKey}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={listContentStyle}
@@ -36,20 +42,18 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
           {renderRow(item)}
         </ListGroupItem>
       )}
-      ListHeaderComponent={props.header}
+      ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <QueryState query={query} skeleton={<ListSkeleton rowCount={6} />}>
-          {() => props.emptyState}
+          {() => emptyState}
         </QueryState>
       }
       ListFooterComponent={
         query.isLoadingNextPage && items.length > 0 ? <ListSkeleton rowCount={1} /> : null
       }
       ListFooterComponentStyle={styles.footer}
-      refreshControl={
-        <ThemedRefreshControl refreshing={props.isRefreshing} onRefresh={props.onRefresh} />
-      }
+      refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       onEndReached={() => query.errorMessage === null && query.loadNextPage()}
     />
   );
