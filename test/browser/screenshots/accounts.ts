@@ -1,29 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import {
   createAdmin,
-  createEmail,
   createMerchant,
+  createRosterRow,
   createScanner,
   createStudent,
 } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
-import { openApp, pressControl, waitForText } from '../support/app';
+import { fillField, openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
 import { delayRequests, failRequests, setOnline } from '../support/network';
+import { LONG_EMAIL, LONG_NAME, reserveEmail } from '../support/sampleData';
 import { test } from '../support/test';
-
-const LONG_NAME = 'Nomthandazo Sibusisiwe van der Westhuize';
 
 async function captureText(page, text, name) {
   await waitForText(page, text);
   await capture(page, name);
 }
 
-function fillField(page, label, text) {
-  return page.getByLabel(label, { exact: true }).last().fill(text);
-}
-
 test('register and verify', async ({ page }) => {
-  await openApp(page, await createCampus());
+  const campus = await createCampus();
+  await openApp(page, campus);
   await captureText(page, 'Your campus meals', 'guest-welcome-default');
   await pressControl(page, 'Create an account');
   await captureText(page, 'Create your account', 'guest-register-empty');
@@ -33,8 +31,8 @@ test('register and verify', async ({ page }) => {
   await pressControl(page, 'Student');
   await fillField(page, 'Full name', 'Lerato Mokoena');
   await fillField(page, 'Student number', 'MKNLER004');
-  await fillField(page, 'University email', createEmail());
-  await fillField(page, 'Password', createEmail().slice(0, 12));
+  await fillField(page, 'University email', await reserveEmail(campus, 'mknler004@campus.example'));
+  await fillField(page, 'Password', randomUUID().slice(0, 12));
   await captureText(page, 'At least 8 characters.', 'guest-register-filled');
 
   const restoreRegistration = await failRequests(page, 'registerAccount');
@@ -61,9 +59,12 @@ test('sign in and reset a password', async ({ page }) => {
   await openApp(page, await createCampus());
   await pressControl(page, 'Sign in');
   await captureText(page, 'Welcome back', 'guest-sign-in-empty');
-  await fillField(page, 'Student number or email', 'nobody@campus.example');
+  await fillField(page, 'Student number or email', 'ptlais007@campus.example');
   await fillField(page, 'Password', 'wrong-password');
+  const releaseAuth = await delayRequests(page, 'auth');
   await pressControl(page, 'Sign in');
+  await capture(page, 'guest-sign-in-submitting');
+  releaseAuth();
   await captureText(page, "Those details don't match", 'guest-sign-in-error');
   await pressControl(page, 'Forgot password?');
   await captureText(page, 'Reset your password', 'guest-forgot-password-filled');
@@ -73,7 +74,11 @@ test('sign in and reset a password', async ({ page }) => {
 
 test('inactive accounts and start-up', async ({ page }) => {
   const campus = await createCampus();
-  const merchant = await createMerchant(campus, { status: 'pending', shopName: 'Green Bowl' });
+  const merchant = await createMerchant(campus, {
+    status: 'pending',
+    shopName: 'Green Bowl',
+    email: await reserveEmail(campus, 'owner@greenbowl.example'),
+  });
   const setStatus = (status) => campus.db.users.doc(merchant.id).update({ status });
   await openApp(page, campus, merchant);
   await captureText(page, 'Waiting for activation', 'merchant-activation-pending');
@@ -97,6 +102,7 @@ test('student profile and deletion', async ({ page }) => {
   const campus = await createCampus();
   const student = await createStudent(campus, {
     studentNumber: 'MKNLER004',
+    email: await reserveEmail(campus, 'mknler004@campus.example'),
     balanceCents: 12_345_678,
   });
   await openApp(page, campus, student);
@@ -121,24 +127,51 @@ test('student profile and deletion', async ({ page }) => {
 
 test('unlinked student profile', async ({ page }) => {
   const campus = await createCampus();
-  await openApp(page, campus, await createStudent(campus, { name: LONG_NAME, isLinked: false }));
+  const student = await createStudent(campus, {
+    name: LONG_NAME,
+    email: await reserveEmail(campus, LONG_EMAIL),
+    studentNumber: 'VWSNOM001',
+    isLinked: false,
+  });
+  await openApp(page, campus, student);
   await pressControl(page, 'Profile');
   await captureText(page, 'link your account to your dining plan', 'student-profile-unlinked');
 });
 
 test('merchant profile and deletion', async ({ page }) => {
   const campus = await createCampus();
-  await openApp(page, campus, await createMerchant(campus, { balanceCents: 482_050 }));
+  const email = await reserveEmail(campus, 'thabo@kotacorner.example');
+  await openApp(page, campus, await createMerchant(campus, { email, balanceCents: 482_050 }));
   await pressControl(page, 'Profile');
   await captureText(page, 'Bank details', 'merchant-profile-default');
   await pressControl(page, 'Delete account');
   await captureText(page, 'in your wallet first', 'merchant-delete-account-disabled');
 });
 
+test('error boundary', async ({ page, browserErrors }) => {
+  const campus = await createCampus();
+  const student = await createStudent(campus);
+  await openApp(page, campus, student);
+  await waitForText(page, 'Hi, Lerato');
+  // No navigator exists for this role, so rendering throws.
+  await campus.db.users.doc(student.id).update({ role: 'unknown' });
+  await captureText(page, 'Back to Skaftin', 'student-app-crashed');
+  expect(browserErrors.splice(0)).toContainEqual(expect.stringContaining('type is invalid'));
+});
+
 test('pending accounts', async ({ page }) => {
   const campus = await createCampus();
-  await createMerchant(campus, { status: 'pending', shopName: 'Green Bowl' });
-  await createScanner(campus, { status: 'pending', name: LONG_NAME });
+  await createMerchant(campus, {
+    status: 'pending',
+    shopName: 'Green Bowl',
+    email: await reserveEmail(campus, 'owner@greenbowl.example'),
+  });
+  await createScanner(campus, {
+    status: 'pending',
+    name: LONG_NAME,
+    email: await reserveEmail(campus, LONG_EMAIL),
+  });
+  await createRosterRow(campus);
   const restoreList = await failRequests(page, 'listPendingAccounts');
   await openApp(page, campus, await createAdmin(campus));
   await captureText(page, "We couldn't load new accounts", 'admin-pending-accounts-error');
@@ -148,7 +181,7 @@ test('pending accounts', async ({ page }) => {
   await pressControl(page, '1 more waiting');
   await captureText(page, LONG_NAME, 'admin-pending-accounts-list');
   await pressControl(page, `Reject ${LONG_NAME}`);
-  await captureText(page, 'They can register again', 'admin-pending-accounts-reject');
+  await captureText(page, 'they can register again', 'admin-pending-accounts-reject');
   await pressControl(page, 'Reject account');
   await waitForText(page, 'was rejected');
   await pressControl(page, 'Activate Green Bowl');

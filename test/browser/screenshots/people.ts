@@ -7,14 +7,12 @@ import {
   issueQrPayload,
 } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
-
 import { openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
 import { scanCode } from '../support/device';
 import { delayRequests, failRequests, setOnline } from '../support/network';
+import { LONG_EMAIL, LONG_NAME, reserveEmail } from '../support/sampleData';
 import { test } from '../support/test';
-
-const LONG_NAME = 'Nomthandazo Van der Westhuizen-Mahlalela';
 
 test('search people', async ({ page }) => {
   const campus = await createCampus();
@@ -28,9 +26,15 @@ test('search people', async ({ page }) => {
   await createStudent(campus, {
     name: LONG_NAME,
     studentNumber: 'VWSNOM001',
+    email: await reserveEmail(campus, LONG_EMAIL),
     balanceCents: 12_345_678,
   });
-  await createMerchant(campus, { name: 'Busi Khoza', shopName: 'Green Bowl', status: 'rejected' });
+  await createMerchant(campus, {
+    name: 'Busi Khoza',
+    shopName: 'Green Bowl',
+    status: 'rejected',
+    email: await reserveEmail(campus, 'owner@greenbowl.example'),
+  });
   await createRosterRow(campus, { fullName: 'Nomsa Zulu', studentNumber: 'ZLUNOM015' });
   const releaseSearch = await delayRequests(page, 'searchPeople');
   await openApp(page, campus, await createAdmin(campus));
@@ -42,7 +46,12 @@ test('search people', async ({ page }) => {
   await waitForText(page, 'Aisha Patel');
   await capture(page, 'admin-people-list');
 
+  const restoreAudit = await failRequests(page, 'listAuditEvents');
   await pressControl(page, 'Audit log');
+  await waitForText(page, "That didn't load");
+  await capture(page, 'admin-audit-error');
+  await restoreAudit();
+  await pressControl(page, 'Try again');
   await waitForText(page, 'No changes yet');
   await capture(page, 'admin-audit-empty');
   await pressControl(page, 'Back');
@@ -81,6 +90,7 @@ test('manage a student', async ({ page }) => {
   const student = await createStudent(campus, {
     studentNumber: 'MKNLER004',
     cardCode: '6001000417',
+    email: await reserveEmail(campus, 'mknler004@campus.example'),
   });
   await createRosterRow(campus, { fullName: 'Sipho Ndlovu', cardCode: '6001001278' });
   await campus.call(student, 'requestVoucher');
@@ -128,7 +138,12 @@ test('manage a student', async ({ page }) => {
 
 test('add and link a student', async ({ page }) => {
   const campus = await createCampus();
-  await createStudent(campus, { name: 'Sips Ndlovu', studentNumber: 'NDLSIP020', isLinked: false });
+  await createStudent(campus, {
+    name: 'Sips Ndlovu',
+    studentNumber: 'NDLSIP020',
+    email: await reserveEmail(campus, 'sips@mail.example'),
+    isLinked: false,
+  });
   await openApp(page, campus, await createAdmin(campus));
   await pressControl(page, 'People');
 
@@ -139,7 +154,7 @@ test('add and link a student', async ({ page }) => {
   await waitForText(page, 'Choose a residence.');
   await capture(page, 'admin-student-invalid');
 
-  await page.getByLabel('Email').fill('ndlsip020@roster.example');
+  await page.getByLabel('Email').fill('ndlsip020@campus.example');
   for (const name of ['Residence', 'Aloe Court', 'Dining plan', 'Full board', 'Save student']) {
     await pressControl(page, name);
   }
@@ -147,7 +162,7 @@ test('add and link a student', async ({ page }) => {
   await capture(page, 'admin-person-unregistered');
 
   await pressControl(page, 'Link an account');
-  await waitForText(page, '@campus.example');
+  await waitForText(page, '@mail.example');
   await capture(page, 'admin-link-search');
   await pressControl(page, 'Sips Ndlovu');
   await waitForText(page, 'Is this the same person?');

@@ -13,17 +13,22 @@ import { openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
 import { moveToForeground } from '../support/device';
 import { delayRequests, failRequests, setOnline } from '../support/network';
+import { reserveEmail } from '../support/sampleData';
 import { test } from '../support/test';
 
-const LONG_NAME = "Mama Thandeka's Shisanyama and Juice Bar";
+const LONG_SHOP_NAME = "Mama Thandeka's Shisanyama and Juice Bar";
 const VOUCHER_COUNTS = [192, 204, 166, 31, 24, 216, 184];
 
 async function createActiveCampus() {
   const { campus, admin } = await createCampusWithAdmin({ time: '02:00' });
   const student = await createStudent(campus, { balanceCents: 4500 });
-  const merchant = await createMerchantWithRevenue(campus, LONG_NAME, 3204, 12_345_678);
+  const merchant = await createMerchantWithRevenue(campus, LONG_SHOP_NAME, 3204, 12_345_678);
   await createMerchantWithRevenue(campus, 'Kota Corner', 128, 482_050);
-  await createMerchant(campus, { shopName: 'Green Bowl', status: 'pending' });
+  await createMerchant(campus, {
+    shopName: 'Green Bowl',
+    status: 'pending',
+    email: await reserveEmail(campus, 'owner@greenbowl.example'),
+  });
   await campus.call(merchant, 'saveBankAccount', BANK_DETAILS);
   await campus.call(merchant, 'requestWithdrawal', { amountCents: 1_240_000 });
   await Promise.all(
@@ -114,7 +119,7 @@ test('books that need attention', async ({ page }) => {
   const restoreOverview = await failRequests(page, 'getCampusOverview');
   await openApp(page, campus, admin);
   await waitForText(page, 'The first check runs tonight');
-  await waitForText(page, "That didn't load");
+  await waitForText(page, "We couldn't load today's figures");
   await capture(page, 'admin-home-error');
   await restoreOverview();
   await pressControl(page, 'Books not checked yet');

@@ -14,12 +14,16 @@ import { delayRequests, failRequests } from '../support/network';
 import { test } from '../support/test';
 
 const FILE_NAME = 'Residence list 2027.csv';
+const DUPLICATE_EMAIL = 'sndlovu@campus.example';
 
 const STORED_STUDENTS = [
-  createFileStudent(901, { fullName: 'Lerato Mokoena' }),
-  createFileStudent(902, { fullName: 'Nomthandazo Van der Westhuizen-Mahlalela' }),
-  createFileStudent(903, { fullName: 'Aisha Patel' }),
-  createFileStudent(904, { fullName: 'Johan Venter' }),
+  createFileStudent(901, { studentNumber: 'MKNLER004', fullName: 'Lerato Mokoena' }),
+  createFileStudent(902, {
+    studentNumber: 'VWSNOM001',
+    fullName: 'Nomthandazo Van der Westhuizen-Mahlalela',
+  }),
+  createFileStudent(903, { studentNumber: 'PTLAIS007', fullName: 'Aisha Patel' }),
+  createFileStudent(904, { studentNumber: 'VNTJOH002', fullName: 'Johan Venter' }),
 ];
 
 const FILE_STUDENTS = [
@@ -29,7 +33,8 @@ const FILE_STUDENTS = [
   createFileStudent(905, { diningPlan: 'Half board' }),
   createFileStudent(906, { cardCode: '6.001E+09' }),
   createFileStudent(907, { fullName: 'AndrÃ© du Preez' }),
-  ...createFileStudents(740),
+  createFileStudent(908, { fullName: 'Sizwe Ndlovu', email: DUPLICATE_EMAIL }),
+  ...createFileStudents(739),
 ];
 
 test('import a roster', async ({ page }) => {
@@ -65,7 +70,7 @@ test('import a roster', async ({ page }) => {
   await waitForText(page, 'Import and remove plans');
   await capture(page, 'admin-roster-confirm');
 
-  await createRosterRow(campus, { studentNumber: 'NDLSIP020', email: 'student7@roster.example' });
+  await createRosterRow(campus, { studentNumber: 'NDLSIP020', email: DUPLICATE_EMAIL });
   const releaseFirstChunk = await delayRequests(page, 'applyRosterImport');
   const firstRequest = page.waitForRequest(/applyRosterImport$/);
   await pressControl(page, 'Import and remove plans');

@@ -1,6 +1,6 @@
 import { createRosterRow } from '@/test/fixtures/accounts';
 import { createCampusWithAdmin, deleteCampusLists } from '@/test/fixtures/reports';
-import { openApp, pressControl, waitForText } from '../support/app';
+import { fillField, openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
 import { delayRequests, setOnline } from '../support/network';
 import { test } from '../support/test';
@@ -15,10 +15,6 @@ const CLOSED_RANGES = [
     endDate: '2027-04-04',
   },
 ];
-
-function fillField(page, label, text) {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
 
 test('vouchers, meal times and policies', async ({ page }) => {
   const { campus, admin } = await createCampusWithAdmin({
