@@ -42,7 +42,7 @@ export interface AdmissionAttempt {
   scan: AdmissionScan;
 }
 
-export interface AdmissionConditions {
+interface AdmissionConditions {
   dateTime: CampusDateTime;
   settings: Settings;
   mealWindow: MealWindow;

@@ -1,4 +1,4 @@
-export const MIN_SEARCH_TERM_LENGTH = 2;
+const MIN_SEARCH_TERM_LENGTH = 2;
 export const MAX_SEARCH_TERM_LENGTH = 12;
 
 /** Splits `text` into lowercase words without diacritics, apostrophes or email domains. */

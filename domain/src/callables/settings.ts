@@ -28,7 +28,7 @@ export const voucherValueCentsSchema = number()
   .min(MIN_VOUCHER_VALUE_CENTS)
   .max(MAX_VOUCHER_VALUE_CENTS);
 
-export const timeRangeSchema = object({
+const timeRangeSchema = object({
   start: campusTimeSchema,
   end: campusTimeSchema.test(
     'after-start',

@@ -1,4 +1,4 @@
-export type PasswordResult = 'accepted' | 'rejected' | 'throttled';
+type PasswordResult = 'accepted' | 'rejected' | 'throttled';
 
 /** Resolves to Firebase Auth's answer for `email` and `password`. Rejects on any other failure. */
 export type PasswordVerifier = (email: string, password: string) => Promise<PasswordResult>;

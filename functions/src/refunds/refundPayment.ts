@@ -22,7 +22,7 @@ export const refundPayment = defineMutation({
     if (payment?.merchantId !== callerId) {
       throw new RefusalError('not_found', `paymentId ${paymentId} is not a payment to the caller`);
     }
-    requireRefundableAmount(payment, amountCents);
+    assertRefundable(payment, amountCents);
     const { student } = await readDocuments(mutation, { student: db.users.doc(payment.studentId) });
     if (student?.role !== 'student') {
       throw new RefusalError('student_deleted', `the student of paymentId ${paymentId} is deleted`);
@@ -45,7 +45,7 @@ export const refundPayment = defineMutation({
   },
 });
 
-function requireRefundableAmount(payment: Payment, amountCents: number): void {
+function assertRefundable(payment: Payment, amountCents: number): void {
   if (payment.status !== 'approved') {
     throw new RefusalError(
       'payment_not_refundable',

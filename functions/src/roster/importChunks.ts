@@ -28,7 +28,7 @@ export interface StudentChange {
 }
 
 /** A preview stores its chunks, so that the phone never downloads or uploads the parsed rows. */
-export type ImportChunk =
+type ImportChunk =
   { kind: 'changes'; changes: StudentChange[] } | { kind: 'absences'; studentNumbers: string[] };
 
 type StoredChunk = ImportChunk & Expiring & { importId: string };

@@ -11,7 +11,7 @@ export interface RowLocation {
   sheetName: string | null;
 }
 
-export interface FileStudent {
+interface FileStudent {
   studentNumber: string;
   fullName: string;
   email: string;
