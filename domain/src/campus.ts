@@ -122,10 +122,6 @@ export function includesMeal(plan: DiningPlan | null, meal: Meal, date: CampusDa
   return plan.meals.includes(meal);
 }
 
-export function findDiningPlan(plans: DiningPlan[], planId: string | null): DiningPlan | null {
-  return plans.find((plan) => plan.id === planId) ?? null;
-}
-
 export function findClosedRange(settings: Settings, date: CampusDate): ClosedRange | undefined {
   return settings.closedRanges.find((range) => range.startDate <= date && date <= range.endDate);
 }

@@ -64,6 +64,7 @@ export const RULES_TABLE: RulesRow[] = [
 
   { name: 'accountDeletions' },
   { name: 'admissionCounts' },
+  { name: 'diningPlanCatalogue' },
   { name: 'auditEvents', owner: { field: 'adminId', role: 'admin' } },
   { name: 'cards', owner: matchStudent('userId') },
   { name: 'chargeLocks' },

@@ -5,7 +5,6 @@ import {
   type Admission,
 } from '@skaftin/domain/admissions';
 import type { AdmittedStudent } from '@skaftin/domain/callables/admissions';
-import { findDiningPlan } from '@skaftin/domain/campus';
 import { RefusalError, type RefusalDetails } from '@skaftin/domain/refusals';
 import type { IdentificationMethod } from '@skaftin/domain/studentIdentifier';
 import { getVoucherId } from '@skaftin/domain/vouchers';
@@ -13,7 +12,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { Call } from '../calls/call';
 import type { Mutation } from '../calls/defineMutation';
 import type { Documents } from '../database/readDocuments';
-import { requireSettings } from '../settings/campusConfiguration';
+import { findDiningPlan, requireSettings } from '../settings/campusConfiguration';
 
 type AdmissionRequest = Pick<Admission, 'residenceId' | 'meal'>;
 type AdmissionDocuments = Documents<ReturnType<typeof getAdmissionReferences>>;
@@ -24,6 +23,7 @@ export function getAdmissionReferences(
 ) {
   return {
     settings: db.settings,
+    diningPlans: db.diningPlanCatalogue,
     mealWindow: db.mealWindows.doc(request.meal),
     residence: db.residences.doc(request.residenceId),
     student: db.users.doc(studentId),
@@ -39,7 +39,7 @@ export function grantAdmission(
   method: IdentificationMethod,
   documents: AdmissionDocuments,
 ): AdmittedStudent {
-  const { request, dateTime, diningPlans } = mutation;
+  const { request, dateTime } = mutation;
   const { mealWindow, residence, student, profile, voucher, earlierAdmission } = documents;
   if (!residence) {
     throw new RefusalError('not_found', `residenceId ${request.residenceId} does not exist`);
@@ -48,7 +48,7 @@ export function grantAdmission(
     throw new RefusalError('campus_not_configured', `meal ${request.meal} has no window`);
   }
 
-  const diningPlan = findDiningPlan(diningPlans, profile?.diningPlanId ?? null);
+  const diningPlan = findDiningPlan(documents.diningPlans, profile);
   const refusalCode = getAdmissionRefusalCode({
     dateTime,
     settings: requireSettings(documents.settings),

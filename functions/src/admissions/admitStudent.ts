@@ -13,7 +13,6 @@ import { getAdmissionReferences, grantAdmission } from './admissionOperations';
 export const admitStudent = defineMutation({
   name: 'admitStudent',
   roles: ['scanner'],
-  needsDiningPlans: true,
   getReferences(call) {
     const payload = requireStudentPayload(call.request.qrPayload);
     return {
@@ -30,7 +29,6 @@ export const admitStudent = defineMutation({
 export const admitStudentByCard = defineMutation({
   name: 'admitStudentByCard',
   roles: ['scanner'],
-  needsDiningPlans: true,
   getReferences: ({ db, request }) => ({
     settings: db.settings,
     lookup: getLookupReference(db, request.student),

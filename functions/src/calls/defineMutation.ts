@@ -1,9 +1,7 @@
 import type { Role, User } from '@skaftin/domain/accounts';
 import type { CallableRequest, CallableResponse, MutationName } from '@skaftin/domain/callables';
-import type { DiningPlan } from '@skaftin/domain/campus';
 import { readDocuments, type Documents, type References } from '../database/readDocuments';
 import type { TransactionContext } from '../database/transactionContext';
-import { readDiningPlans } from '../settings/campusConfiguration';
 import { authoriseCaller } from './authorisation';
 import { createCall, type Call } from './call';
 import type { Handler } from './handler';
@@ -12,15 +10,11 @@ import { createCompletedRecord, getIdempotencyReference, replayResponse } from '
 /** An authorised call inside its transaction. */
 export interface Mutation<Request = unknown> extends Call<Request>, TransactionContext {
   caller: User;
-  /** Empty unless the definition sets `needsDiningPlans`. */
-  diningPlans: DiningPlan[];
 }
 
 interface MutationDefinition<Name extends MutationName, Batch extends References> {
   name: Name;
   roles: readonly Role[];
-  /** A student's plan id is unknown before the batch returns, so all plans load beside it. */
-  needsDiningPlans?: boolean;
   /** The documents to read in the same batch as the caller and the idempotency record. */
   getReferences(call: Call<CallableRequest<Name>>): Batch;
   /** Can run several times, so it has no side effects. A throw discards all of its writes. */
@@ -37,7 +31,7 @@ interface MutationDefinition<Name extends MutationName, Batch extends References
 export function defineMutation<Name extends MutationName, Batch extends References>(
   definition: MutationDefinition<Name, Batch>,
 ): Handler<Name> {
-  const { name, roles, needsDiningPlans } = definition;
+  const { name, roles } = definition;
 
   return async (dependencies, identity, data) => {
     const call = await createCall(name, dependencies, identity, data);
@@ -46,16 +40,13 @@ export function defineMutation<Name extends MutationName, Batch extends Referenc
     const commonReferences = { caller: db.users.doc(callerId), idempotencyRecord: recordReference };
 
     return db.firestore.runTransaction(async (transaction) => {
-      const [documents, diningPlans] = await Promise.all([
-        readDocuments({ db, transaction }, commonReferences, definition.getReferences(call)),
-        needsDiningPlans ? readDiningPlans(db) : [],
-      ]);
+      const references = definition.getReferences(call);
+      const documents = await readDocuments({ db, transaction }, commonReferences, references);
       const common: Documents<typeof commonReferences> = documents;
       const caller = authoriseCaller(common.caller, roles);
       if (common.idempotencyRecord) return replayResponse(common.idempotencyRecord, request);
 
-      const mutation = { ...call, transaction, caller, diningPlans };
-      const response = await definition.apply(mutation, documents);
+      const response = await definition.apply({ ...call, transaction, caller }, documents);
       transaction.create(recordReference, createCompletedRecord(call, response));
       return response;
     });

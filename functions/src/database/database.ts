@@ -25,6 +25,12 @@ export interface Expiring {
   deleteAt: Timestamp;
 }
 
+/**
+ * A copy of every dining plan by id, written in the transaction that changes a plan. A student's
+ * plan id is unknown until a batch returns, so the batch reads this one document.
+ */
+export type DiningPlanCatalogue = Record<string, DiningPlan>;
+
 export type Database = ReturnType<typeof createDatabase>;
 
 /** Only these functions write the collection, so its documents are trusted to be `Data`. */
@@ -34,11 +40,13 @@ export function getCollection<Data extends DocumentData>(firestore: Firestore, n
 
 /** The collections that several features share. A private collection stays in its feature. */
 export function createDatabase(firestore: Firestore) {
+  const catalogues = getCollection<DiningPlanCatalogue>(firestore, 'diningPlanCatalogue');
   return {
     firestore,
     settings: getCollection<Settings>(firestore, 'settings').doc(SETTINGS_DOCUMENT_ID),
     mealWindows: getCollection<MealWindow>(firestore, 'mealWindows'),
     diningPlans: getCollection<DiningPlan>(firestore, 'diningPlans'),
+    diningPlanCatalogue: catalogues.doc(SETTINGS_DOCUMENT_ID),
     residences: getCollection<Residence>(firestore, 'residences'),
     users: getCollection<User>(firestore, 'users'),
     studentProfiles: getCollection<StudentProfile>(firestore, 'studentProfiles'),

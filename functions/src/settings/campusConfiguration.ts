@@ -1,6 +1,7 @@
+import type { StudentProfile } from '@skaftin/domain/accounts';
 import { MAX_DINING_PLAN_COUNT, type DiningPlan, type Settings } from '@skaftin/domain/campus';
 import { RefusalError } from '@skaftin/domain/refusals';
-import type { Database } from '../database/database';
+import type { Database, DiningPlanCatalogue } from '../database/database';
 import { readQuery } from '../database/readDocuments';
 
 const timezoneByDatabase = new WeakMap<Database, string>();
@@ -21,6 +22,14 @@ export async function getTimezone(db: Database): Promise<string> {
   const timezone = timezoneByDatabase.get(db) ?? (await readSettings(db)).timezone;
   timezoneByDatabase.set(db, timezone);
   return timezone;
+}
+
+export function findDiningPlan(
+  catalogue: DiningPlanCatalogue | null,
+  profile: StudentProfile | null,
+): DiningPlan | null {
+  if (!profile?.diningPlanId) return null;
+  return catalogue?.[profile.diningPlanId] ?? null;
 }
 
 export function readDiningPlans(db: Database): Promise<DiningPlan[]> {

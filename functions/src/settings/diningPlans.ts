@@ -1,4 +1,5 @@
 import { MAX_DINING_PLAN_COUNT, MEALS, type DiningPlan } from '@skaftin/domain/campus';
+import { FieldValue } from 'firebase-admin/firestore';
 import { defineMutation } from '../calls/defineMutation';
 import { deleteListItem, saveListItem, type CampusList } from './campusLists';
 import { auditDiningPlanChange } from './settingsAudit';
@@ -17,7 +18,8 @@ export const saveDiningPlan = defineMutation({
   roles: ['admin'],
   getReferences: () => ({}),
   async apply(mutation) {
-    const { name, meals, lunchVoucherEligible, isWeekdayOnly } = mutation.request;
+    const { db, transaction, request } = mutation;
+    const { name, meals, lunchVoucherEligible, isWeekdayOnly } = request;
     const diningPlan = await saveListItem(mutation, diningPlanList, (id) => ({
       id,
       name,
@@ -25,6 +27,7 @@ export const saveDiningPlan = defineMutation({
       lunchVoucherEligible,
       isWeekdayOnly,
     }));
+    transaction.set(db.diningPlanCatalogue, { [diningPlan.id]: diningPlan }, { merge: true });
     return { diningPlan };
   },
 });
@@ -34,7 +37,9 @@ export const deleteDiningPlan = defineMutation({
   roles: ['admin'],
   getReferences: () => ({}),
   async apply(mutation) {
-    await deleteListItem(mutation, diningPlanList);
+    const { db, transaction } = mutation;
+    const { id } = await deleteListItem(mutation, diningPlanList);
+    transaction.set(db.diningPlanCatalogue, { [id]: FieldValue.delete() }, { merge: true });
     return {};
   },
 });

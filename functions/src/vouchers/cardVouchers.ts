@@ -6,7 +6,6 @@ import type { Call } from '../calls/call';
 import { defineMutation, type Mutation } from '../calls/defineMutation';
 import { defineQuery } from '../calls/defineQuery';
 import { readDocuments } from '../database/readDocuments';
-import { readDiningPlans } from '../settings/campusConfiguration';
 import { getLookupReference, requireStudentId } from '../students/cardLookup';
 import { requireActiveStudent } from '../students/requireActiveStudent';
 import {
@@ -24,13 +23,10 @@ export const previewCardVoucher = defineQuery({
   name: 'previewCardVoucher',
   roles: ['scanner'],
   async run(call) {
-    const [{ lookup }, diningPlans] = await Promise.all([
-      readDocuments(call, getLookupReferences(call)),
-      readDiningPlans(call.db),
-    ]);
+    const { lookup } = await readDocuments(call, getLookupReferences(call));
     const documents = await readStudentDocuments(call, lookup);
     const { profile, voucher } = documents;
-    const conditions = getIssueConditions(call, diningPlans, documents);
+    const conditions = getIssueConditions(call, documents);
     return {
       fullName: profile.fullName,
       studentNumber: profile.studentNumber,
@@ -46,7 +42,6 @@ export const previewCardVoucher = defineQuery({
 export const issueVoucherByCard = defineMutation({
   name: 'issueVoucherByCard',
   roles: ['scanner'],
-  needsDiningPlans: true,
   getReferences: getLookupReferences,
   async apply(mutation, { lookup }) {
     const documents = await readStudentDocuments(mutation, lookup);

@@ -8,7 +8,6 @@ import {
 export const requestVoucher = defineMutation({
   name: 'requestVoucher',
   roles: ['student'],
-  needsDiningPlans: true,
   getReferences: (call) => getVoucherReferences(call, call.callerId),
   apply: (mutation, documents) => issueStudentVoucher(mutation, mutation.callerId, documents),
 });

@@ -1,5 +1,4 @@
 import { getAdmissionId } from '@skaftin/domain/admissions';
-import { findDiningPlan, type DiningPlan } from '@skaftin/domain/campus';
 import { RefusalError } from '@skaftin/domain/refusals';
 import {
   getCancelRefusalCode,
@@ -14,13 +13,14 @@ import type { AuthorisedCall } from '../calls/defineQuery';
 import type { Documents } from '../database/readDocuments';
 import { getWalletReference, requireWallet } from '../ledger/ledgerReads';
 import { creditWallet, debitWallet } from '../ledger/posting';
-import { requireSettings } from '../settings/campusConfiguration';
+import { findDiningPlan, requireSettings } from '../settings/campusConfiguration';
 
 type VoucherDocuments = Documents<ReturnType<typeof getVoucherReferences>>;
 
 export function getVoucherReferences({ db, dateTime }: Call, studentId: string) {
   return {
     settings: db.settings,
+    diningPlans: db.diningPlanCatalogue,
     profile: db.studentProfiles.doc(studentId),
     wallet: getWalletReference(db, studentId),
     voucher: db.vouchers.doc(getVoucherId(studentId, dateTime.date)),
@@ -30,14 +30,13 @@ export function getVoucherReferences({ db, dateTime }: Call, studentId: string) 
 
 export function getIssueConditions(
   { caller, dateTime }: AuthorisedCall,
-  diningPlans: DiningPlan[],
-  { settings, profile, voucher, lunchAdmission }: VoucherDocuments,
+  { settings, diningPlans, profile, voucher, lunchAdmission }: VoucherDocuments,
 ): IssueConditions {
   return {
     issuedBy: caller.role === 'student' ? 'self' : 'scanner',
     dateTime,
     settings: requireSettings(settings),
-    diningPlan: findDiningPlan(diningPlans, profile?.diningPlanId ?? null),
+    diningPlan: findDiningPlan(diningPlans, profile),
     voucher,
     hasLunchAdmission: lunchAdmission !== null,
   };
@@ -48,8 +47,8 @@ export function issueStudentVoucher(
   studentId: string,
   documents: VoucherDocuments,
 ): { voucher: Voucher } {
-  const { db, transaction, callerId, now, dateTime, diningPlans } = mutation;
-  const conditions = getIssueConditions(mutation, diningPlans, documents);
+  const { db, transaction, callerId, now, dateTime } = mutation;
+  const conditions = getIssueConditions(mutation, documents);
   const refusalCode = getIssueRefusalCode(conditions);
   if (refusalCode) {
     throw new RefusalError(refusalCode, `cannot issue a voucher for ${dateTime.date}`);

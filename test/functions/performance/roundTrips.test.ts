@@ -25,10 +25,10 @@ test.each([
   ['issueVoucherByCard', 3],
   ['createCharge', 3],
   ['approvePayment', 3],
-])('%s makes %i Firestore round trips', async (name, expectedCount) => {
-  const { roundTripCount } = await profileCall(name);
+])('%s makes %i Firestore round trips and runs no query', async (name, expectedCount) => {
+  const profile = await profileCall(name);
 
-  expect(roundTripCount).toBe(expectedCount);
+  expect(profile).toMatchObject({ roundTripCount: expectedCount, queryCount: 0 });
 });
 
 test('the admission count reads two documents and runs no query', async () => {

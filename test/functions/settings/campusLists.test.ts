@@ -1,3 +1,4 @@
+import { readQuery } from '@/functions/src/database/readDocuments';
 import { createRosterRow } from '@/test/fixtures/accounts';
 import { createCampusWithAdmin, getAuditSummaries } from '@/test/fixtures/reports';
 
@@ -149,4 +150,18 @@ test.each([
   await campus.call(admin, name, fields);
 
   expect(await getAuditSummaries(campus)).toEqual([expectedSummary]);
+});
+
+test.each([
+  ['added', 'saveDiningPlan', { ...PLAN_FIELDS, id: null, name: 'Lunch' }],
+  ['changed', 'saveDiningPlan', { ...PLAN_FIELDS, id: 'full-board', name: 'Lunch' }],
+  ['deleted', 'deleteDiningPlan', { id: 'weekday-lunch' }],
+])('the catalogue equals the dining plans after one is %s', async (_change, name, fields) => {
+  const { campus, admin } = await createCampusWithAdmin();
+
+  await campus.call(admin, name, fields);
+
+  const plans = await readQuery(campus.db.diningPlans);
+  const catalogue = (await campus.db.diningPlanCatalogue.get()).data();
+  expect(catalogue).toEqual(Object.fromEntries(plans.map((plan) => [plan.id, plan])));
 });

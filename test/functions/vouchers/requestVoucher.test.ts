@@ -1,5 +1,5 @@
-import { createStudent } from '@/test/fixtures/accounts';
-import { createCampus } from '@/test/fixtures/campus';
+import { createAdmin, createStudent } from '@/test/fixtures/accounts';
+import { createCampus, DINING_PLANS } from '@/test/fixtures/campus';
 import { getBalanceCents, getLedgerEntries } from '@/test/fixtures/storedData';
 
 const RECESS = { name: 'Recess', startDate: '2027-02-16', endDate: '2027-02-16' };
@@ -61,7 +61,9 @@ test.each([
 test('a plan with hall lunch only gives no voucher', async () => {
   const campus = await createCampus();
   const student = await createStudent(campus);
-  await campus.db.diningPlans.doc('full-board').update({ lunchVoucherEligible: false });
+  const [fullBoard] = DINING_PLANS;
+  const admin = await createAdmin(campus);
+  await campus.call(admin, 'saveDiningPlan', { ...fullBoard, lunchVoucherEligible: false });
 
   await expect(campus.call(student, 'requestVoucher')).rejects.toMatchObject({
     code: 'not_eligible',
