@@ -7,7 +7,7 @@ import {
   type EpochMs,
 } from './campusTime';
 
-export const DATA_FORMAT_VERSION = 1;
+const DATA_FORMAT_VERSION = 1;
 export const SETTINGS_DOCUMENT_ID = 'campus';
 export const MAX_DINING_PLAN_COUNT = 30;
 export const MAX_RESIDENCE_COUNT = 200;
@@ -51,7 +51,7 @@ export interface MealWindow extends TimeRange {
   weekend: TimeRange | null;
 }
 
-export interface MealOverlap {
+interface MealOverlap {
   meal: Meal;
   range: TimeRange;
   isOnWeekend: boolean;

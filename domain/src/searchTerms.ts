@@ -1,5 +1,5 @@
 const MIN_SEARCH_TERM_LENGTH = 2;
-export const MAX_SEARCH_TERM_LENGTH = 12;
+const MAX_SEARCH_TERM_LENGTH = 12;
 
 /** Splits `text` into lowercase words without diacritics, apostrophes or email domains. */
 export function getSearchWords(text: string): string[] {
