@@ -30,7 +30,7 @@ const CONTENT_BY_STATUS: Record<NoAccessStatus, MessageContent> = {
   },
   denied: {
     title: 'Camera access is needed',
-    advice: 'Choose Allow when your phone asks.',
+    advice: 'Choose Allow when asked.',
     actionLabel: 'Turn on camera',
     tone: 'warning',
   },

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, spacing } from '@/constants/theme';
@@ -25,39 +25,33 @@ export function Viewfinder({
   const insets = useSafeAreaInsets();
   const { Preview, previewProps, isFocused, status, toggleTorch } = scanner;
   const overlayStyle = { backgroundColor: colors.cameraOverlay };
-  const paddingBottom = spacing.lg + (hasTabBar ? 0 : insets.bottom);
+  const paddingBottom = spacing.md + (hasTabBar ? 0 : insets.bottom);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.cameraBackground }]}>
       {isFocused && <StatusBar style="light" />}
       {isFocused && status === 'granted' && <Preview codeKind={codeKind} {...previewProps} />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[overlayStyle, { paddingTop: insets.top }]}>
-          <ViewfinderHeader
-            title={title}
-            isTorchOn={previewProps.isTorchOn}
-            onToggleTorch={toggleTorch}
-            onClose={onClose}
-          />
+      <View style={[overlayStyle, { paddingTop: insets.top }]}>
+        <ViewfinderHeader
+          title={title}
+          isTorchOn={previewProps.isTorchOn}
+          onToggleTorch={toggleTorch}
+          onClose={onClose}
+        />
+      </View>
+      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+        <View style={[styles.aboveFrame, overlayStyle]} />
+        <ScanFrame isWide={codeKind === 'card'} isBusy={isBusy} />
+        <View style={[styles.belowFrame, overlayStyle]}>
+          <Text variant="bodyStrong" color="onCamera" align="center">
+            {hint}
+          </Text>
         </View>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.grow}
-        >
-          <View style={[styles.aboveFrame, overlayStyle]} />
-          <ScanFrame isWide={codeKind === 'card'} isBusy={isBusy} />
-          <View style={[styles.belowFrame, overlayStyle]}>
-            <Text variant="bodyStrong" color="onCamera" align="center">
-              {hint}
-            </Text>
-          </View>
-        </ScrollView>
         <View style={[styles.footer, overlayStyle, { paddingBottom }]}>
           {banner}
           {footer}
         </View>
-      </KeyboardAvoidingView>
+      </ScrollView>
     </View>
   );
 }

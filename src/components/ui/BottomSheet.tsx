@@ -15,6 +15,7 @@ import { spacing } from '@/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 
 import { SheetPanel } from './SheetPanel';
+import { useWindowLayout } from './useWindowLayout';
 
 interface BottomSheetProps {
   isVisible: boolean;
@@ -23,7 +24,7 @@ interface BottomSheetProps {
   /** When false, a drag, the overlay and Android Back do nothing. */
   isDismissible?: boolean;
   children: ReactNode;
-  /** Pinned below the scrolling content. */
+  /** Pinned below the scrolling content. At a large text size it scrolls too. */
   footer?: ReactNode;
   /** Replaces the `Modal` that presents the sheet. */
   Container?: ComponentType<ModalProps>;
@@ -43,6 +44,8 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isLargeText } = useWindowLayout();
+  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
 
   const handleDismiss = () => {
     if (isDismissible) onClose();
@@ -82,11 +85,11 @@ export function BottomSheet({
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               style={styles.scrollView}
-              contentContainerStyle={styles.content}
             >
-              {children}
+              <View style={styles.content}>{children}</View>
+              {isLargeText && footerView}
             </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {!isLargeText && footerView}
           </SheetPanel>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

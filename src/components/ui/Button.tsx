@@ -100,8 +100,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: size.control,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderRadius: radius.control,
   },
   content: {

@@ -21,7 +21,7 @@ export function DetailList({ items }: DetailListProps) {
       {items.map(({ label, value, valueColor }, index) => (
         <View key={index} accessible style={styles.row}>
           <Text color="textSecondary">{label}</Text>
-          <Text variant="bodyStrong" color={valueColor} align="right" style={styles.value}>
+          <Text variant="bodyStrong" color={valueColor} style={styles.value}>
             {value}
           </Text>
         </View>
@@ -34,9 +34,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md + spacing.xxs,
   },
-  value: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 });

@@ -6,14 +6,18 @@ import { useTheme } from '@/src/hooks/useTheme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useWindowLayout } from './useWindowLayout';
 
-const KEYS: KeypadKey[] = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '.', '0', 'backspace'];
+const KEY_ROWS: KeypadKey[][] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['.', '0', 'backspace'],
+];
 const KEY_LABELS: Partial<Record<KeypadKey, string>> = {
   '.': 'Decimal point',
   backspace: 'Delete',
 };
-const KEY_HEIGHT = 64;
+const MAX_KEY_HEIGHT = 64;
 
 interface KeypadProps {
   /** The caller applies `applyKeypadKey` and plays the haptic. */
@@ -23,38 +27,37 @@ interface KeypadProps {
 
 export function Keypad({ onKeyPress, isDisabled = false }: KeypadProps) {
   const { colors } = useTheme();
-  const { isShort } = useWindowLayout();
-  const height = isShort ? size.touchTarget : KEY_HEIGHT;
   return (
     <View style={[styles.keypad, isDisabled && styles.disabled]}>
-      {KEYS.map((key) => (
-        <Pressable
-          key={key}
-          role="button"
-          aria-label={KEY_LABELS[key] ?? key}
-          disabled={isDisabled}
-          onPress={() => onKeyPress(key)}
-          style={({ pressed }) => [
-            styles.key,
-            { height },
-            pressed && { backgroundColor: colors.track },
-          ]}
-        >
-          {key === 'backspace' ? (
-            <Icon name="backspace-outline" size={26} />
-          ) : (
-            <Text variant="subheadline">{key}</Text>
-          )}
-        </Pressable>
+      {KEY_ROWS.map((keys, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {keys.map((key) => (
+            <Pressable
+              key={key}
+              role="button"
+              aria-label={KEY_LABELS[key] ?? key}
+              disabled={isDisabled}
+              onPress={() => onKeyPress(key)}
+              style={({ pressed }) => [styles.key, pressed && { backgroundColor: colors.track }]}
+            >
+              {key === 'backspace' ? (
+                <Icon name="backspace-outline" size={26} />
+              ) : (
+                <Text variant="subheadline">{key}</Text>
+              )}
+            </Pressable>
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  keypad: { flexDirection: 'row', flexWrap: 'wrap' },
+  keypad: { flexGrow: 2, maxHeight: KEY_ROWS.length * MAX_KEY_HEIGHT },
+  row: { flexGrow: 1, minHeight: size.touchTarget, flexDirection: 'row' },
   key: {
-    width: '33.33%',
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,

@@ -56,7 +56,9 @@ export function ListRow({
   const isStacked =
     isLargeText ||
     statusLength > (isNarrow ? MAX_INLINE_STATUS_LENGTH.narrow : MAX_INLINE_STATUS_LENGTH.regular);
-  const rowStyle = [styles.row, !isFlush && styles.padded];
+  // At a large text size, one word of the title can need the tile's width.
+  const hasTile = Boolean(icon || initials) && !isLargeText;
+  const rowStyle = [styles.row, isNarrow && styles.narrow, !isFlush && styles.padded];
 
   const status = statusLength > 0 && (
     <View style={isStacked ? styles.stackedStatus : styles.status}>
@@ -71,7 +73,7 @@ export function ListRow({
   const content = (
     <>
       {leading ??
-        (icon || initials ? (
+        (hasTile ? (
           <IconTile icon={icon} initials={initials} tone={isDisabled ? 'neutral' : tone} />
         ) : null)}
       <View style={styles.text}>
@@ -115,6 +117,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: size.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  narrow: { gap: spacing.sm },
   padded: {
     minHeight: size.control + spacing.xs,
     paddingHorizontal: spacing.lg,

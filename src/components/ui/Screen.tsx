@@ -8,6 +8,7 @@ import { useTheme } from '@/src/hooks/useTheme';
 
 import { Gradient } from './Gradient';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
+import { useWindowLayout } from './useWindowLayout';
 
 const BACKGROUND_COLORS = {
   plain: 'background',
@@ -32,7 +33,7 @@ interface ScreenProps {
   background?: keyof typeof BACKGROUND_COLORS;
   /** Pinned above the body. */
   header?: ReactNode;
-  /** Pinned below the body and above the keyboard. */
+  /** Pinned below the body and above the keyboard. At a large text size it scrolls instead. */
   footer?: ReactNode;
   /** Centres the children vertically. */
   isCentered?: boolean;
@@ -61,7 +62,8 @@ export function Screen({
 }: ScreenProps) {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const contentStyle = [styles.content, isCentered && styles.centered];
+  const isFooterPinned = !useWindowLayout().isLargeText || layout === 'list';
+  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
   const containerStyle = {
     backgroundColor: colors[BACKGROUND_COLORS[background]],
     paddingTop: insets.top,
@@ -79,18 +81,19 @@ export function Screen({
         {layout === 'scroll' ? (
           <ScrollView
             style={styles.fill}
-            contentContainerStyle={contentStyle}
+            contentContainerStyle={styles.grow}
             keyboardShouldPersistTaps="handled"
             refreshControl={
               onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
             }
           >
-            {children}
+            <View style={[styles.content, isCentered && styles.centered]}>{children}</View>
+            {!isFooterPinned && footerView}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {isFooterPinned && footerView}
       </KeyboardAvoidingView>
     </View>
   );
@@ -98,6 +101,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   header: { gap: spacing.sm, paddingHorizontal: size.screenPadding, paddingVertical: spacing.sm },
   content: { ...listContentStyle, gap: spacing.lg },
   centered: { justifyContent: 'center' },
