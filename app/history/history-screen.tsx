@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HistoryEntry } from '@skaftin/domain/ledger';
 import { size, spacing } from '@/constants/theme';
@@ -13,6 +13,7 @@ import { ChipRow } from '@/src/components/ui/ChipRow';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
 import { TextLink } from '@/src/components/ui/TextLink';
+import { useSheetItem } from '@/src/components/ui/useSheetItem';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useUser } from '@/src/hooks/session/useUser';
 import type { TabScreenProps } from '../navigation/tabs';
@@ -22,17 +23,10 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
   const isMerchant = useUser().role === 'merchant';
   const { timezone } = useCampus().settings;
   const [selectedFilter, setSelectedFilter] = useState(ALL_FILTER);
-  // The entry outlasts `areDetailsVisible`, so that the sheet keeps its content while it closes.
-  const [selectedEntry, setSelectedEntry] = useState<HistoryEntry>();
-  const [areDetailsVisible, setAreDetailsVisible] = useState(false);
-
-  const handleEntryPress = useCallback((entry: HistoryEntry) => {
-    setSelectedEntry(entry);
-    setAreDetailsVisible(true);
-  }, []);
+  const details = useSheetItem<HistoryEntry>();
 
   function handleRefund(paymentId: string) {
-    setAreDetailsVisible(false);
+    details.closeSheet();
     navigation.navigate('Refund', { paymentId });
   }
 
@@ -65,17 +59,17 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
         key={selectedFilter.label}
         filter={selectedFilter}
         isMerchant={isMerchant}
-        onEntryPress={handleEntryPress}
+        onEntryPress={details.openSheet}
         onHomePress={() => navigation.navigate('Home')}
       />
-      {selectedEntry && (
+      {details.item && (
         <EntryDetailsSheet
-          isVisible={areDetailsVisible}
-          entry={selectedEntry}
+          isVisible={details.isOpen}
+          entry={details.item}
           timezone={timezone}
           isMerchant={isMerchant}
           onRefund={isMerchant ? handleRefund : undefined}
-          onClose={() => setAreDetailsVisible(false)}
+          onClose={details.closeSheet}
         />
       )}
     </Screen>

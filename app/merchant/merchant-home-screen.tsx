@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { formatDate } from '@skaftin/domain/campusTime';
 import type { Payment } from '@skaftin/domain/payments';
 import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
@@ -13,6 +12,7 @@ import { HomeHeader } from '@/src/components/ui/HomeHeader';
 import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
 import { SectionTitle } from '@/src/components/ui/SectionTitle';
+import { useSheetItem } from '@/src/components/ui/useSheetItem';
 import { BalanceCard } from '@/src/components/wallet/BalanceCard';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
@@ -36,17 +36,10 @@ export function MerchantHomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const isOnline = useIsOnline();
   const pullToRefresh = usePullToRefresh();
   const [isSoundMuted = false, setIsSoundMuted] = useSavedValue('isSoundMuted');
-  // The selection outlasts `isSheetOpen`, so that the sheet keeps its content while it closes.
-  const [selectedPayment, setSelectedPayment] = useState<Payment | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function handleSelect(payment: Payment) {
-    setSelectedPayment(payment);
-    setIsSheetOpen(true);
-  }
+  const details = useSheetItem<Payment>();
 
   function handleRefund(paymentId: string) {
-    setIsSheetOpen(false);
+    details.closeSheet();
     navigation.navigate('Refund', { paymentId });
   }
 
@@ -64,6 +57,7 @@ export function MerchantHomeScreen({ navigation }: TabScreenProps<'Home'>) {
       {!isOnline && <OfflineBanner />}
       <BalanceCard
         balanceCents={wallet.data?.balanceCents}
+        errorMessage={wallet.errorMessage}
         lastUpdatedText={lastUpdatedText}
         caption={dailyRevenue && formatDailyRevenue(dailyRevenue)}
       >
@@ -97,7 +91,7 @@ export function MerchantHomeScreen({ navigation }: TabScreenProps<'Home'>) {
             payments={payments}
             today={today}
             timezone={timezone}
-            onSelect={handleSelect}
+            onSelect={details.openSheet}
           />
         )}
       </QueryState>
@@ -107,13 +101,13 @@ export function MerchantHomeScreen({ navigation }: TabScreenProps<'Home'>) {
         onSoundMutedChange={setIsSoundMuted}
         onNavigate={(routeName) => navigation.navigate(routeName)}
       />
-      {selectedPayment && (
+      {details.item && (
         <PaymentSheet
-          isVisible={isSheetOpen}
-          payment={selectedPayment}
+          isVisible={details.isOpen}
+          payment={details.item}
           timezone={timezone}
           onRefund={handleRefund}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={details.closeSheet}
         />
       )}
     </Screen>

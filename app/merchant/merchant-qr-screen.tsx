@@ -37,15 +37,14 @@ export function MerchantQrScreen({ navigation }: StackScreenProps<'MerchantQr'>)
       header={<NavigationHeader title="Shop code" color="onGradient" onClose={navigation.goBack} />}
       footer={footer}
     >
-      <MerchantQrCard {...merchant} />
       {!isOnline && (
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
-          title="You're offline"
-          message="Students can still pay. You'll see their payments when you reconnect."
+          message="You're offline, but students can still pay."
         />
       )}
+      <MerchantQrCard {...merchant} />
     </Screen>
   );
 }

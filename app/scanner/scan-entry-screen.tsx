@@ -40,10 +40,11 @@ export function ScanEntryScreen({ navigation, route }: StackScreenProps<'ScanEnt
 
   async function submitScan(scan: AdmissionScan) {
     const result = await submission.run(scan);
-    if (!result.isSuccess || scan.method === 'qr') return;
+    if (!result.isSuccess) return;
+    // The sheet would cover the verdict.
     setIsTyping(false);
     // Most students show an entry code, so card mode ends with the admission.
-    if (result.value === 'admitted') setIsCardModeSelected(false);
+    if (scan.method !== 'qr' && result.value === 'admitted') setIsCardModeSelected(false);
   }
 
   function handleTypeNumber() {
@@ -58,9 +59,7 @@ export function ScanEntryScreen({ navigation, route }: StackScreenProps<'ScanEnt
           scanner={scanner}
           codeKind={method}
           title="Scan entry"
-          hint={
-            isCardMode ? 'Scan the barcode on the student card' : "Scan the student's entry code"
-          }
+          hint={isCardMode ? "Scan the student card's barcode" : "Scan the student's entry code"}
           isBusy={submission.isRunning}
           onClose={navigation.goBack}
           banner={!isOnline && <OfflineBanner />}
@@ -93,6 +92,7 @@ export function ScanEntryScreen({ navigation, route }: StackScreenProps<'ScanEnt
         submitLabel="Admit student"
         isLoading={submission.isRunning}
         errorMessage={submission.errorMessage}
+        onEdit={submission.clearError}
         onSubmit={(text) => submitScan({ method: 'studentNumber', text })}
         onClose={() => setIsTyping(false)}
       />

@@ -19,6 +19,7 @@ import { useSelectedMeal } from '@/src/hooks/admissions/useSelectedMeal';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
 import { useResidences } from '@/src/hooks/campus/useCampusLists';
+import { useLastUpdatedText } from '@/src/hooks/campus/useLastUpdatedText';
 import { useIsOnline, usePullToRefresh } from '@/src/hooks/data/useConnection';
 import { useSavedValue } from '@/src/hooks/data/useSavedValue';
 import { useUser } from '@/src/hooks/session/useUser';
@@ -34,6 +35,8 @@ export function ScannerHomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { meal, selectMeal } = useSelectedMeal();
   const counts = useAdmissionCounts(residence?.id);
   const isOnline = useIsOnline();
+  const isStale = !isOnline || counts.errorMessage !== null;
+  const lastUpdatedText = useLastUpdatedText(isStale ? counts.receivedAt : null);
   const pullToRefresh = usePullToRefresh();
   const canCancel = isBeforeCutoff(settings, time);
 
@@ -74,9 +77,8 @@ export function ScannerHomeScreen({ navigation }: TabScreenProps<'Home'>) {
       />
       <AdmissionCountsCard
         counts={counts.data}
-        missingReason={
-          residence ? counts.errorMessage : 'Choose your dining hall to start scanning.'
-        }
+        lastUpdatedText={lastUpdatedText}
+        missingReason={residence ? counts.errorMessage : 'Choose your dining hall first.'}
       >
         <Button
           label="Scan entry"

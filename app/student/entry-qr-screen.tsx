@@ -27,6 +27,7 @@ export function EntryQrScreen({ navigation }: StackScreenProps<'EntryQr'>) {
   const lastUpdatedText = useLastUpdatedText(qrToken.token ? qrToken.issuedAt : null);
   const isOnline = useIsOnline();
   const { isShort } = useWindowLayout();
+  const isStale = qrToken.errorMessage !== null;
   useFullBrightness();
   useKeepAwake();
 
@@ -38,9 +39,7 @@ export function EntryQrScreen({ navigation }: StackScreenProps<'EntryQr'>) {
         <NavigationHeader title="Entry code" color="onGradient" onClose={navigation.goBack} />
       }
     >
-      {qrToken.errorMessage !== null && (
-        <StaleDataBanner isOnline={isOnline} lastUpdatedText={lastUpdatedText} />
-      )}
+      {isStale && <StaleDataBanner isOnline={isOnline} lastUpdatedText={lastUpdatedText} />}
       <Card style={[styles.card, !isShort && styles.tallCard]}>
         {profile && (
           <View accessible style={styles.student}>
@@ -54,7 +53,7 @@ export function EntryQrScreen({ navigation }: StackScreenProps<'EntryQr'>) {
         )}
         <EntryCode {...qrToken} />
       </Card>
-      <StatusPill {...getMealStatus(settings, mealWindows, dateTime)} />
+      {!(isStale && isShort) && <StatusPill {...getMealStatus(settings, mealWindows, dateTime)} />}
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function StudentDaySection({ day }: StudentDaySectionProps) {
         <EmptyState
           icon="business-outline"
           title="No dining plan yet"
-          message="Contact the residence office to link your account. Your meals and lunch vouchers will then show here."
+          message="Contact the residence office to link your account."
         />
       </Card>
     );

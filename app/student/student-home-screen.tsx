@@ -45,7 +45,11 @@ export function StudentHomeScreen({ navigation }: TabScreenProps<'Home'>) {
       }
     >
       {!isOnline && <OfflineBanner />}
-      <BalanceCard balanceCents={wallet.data?.balanceCents} lastUpdatedText={lastUpdatedText}>
+      <BalanceCard
+        balanceCents={wallet.data?.balanceCents}
+        errorMessage={wallet.errorMessage}
+        lastUpdatedText={lastUpdatedText}
+      >
         {studentDay.data?.isLinked !== false && (
           <Button
             label="Show entry code"

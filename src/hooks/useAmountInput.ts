@@ -8,13 +8,14 @@ import {
 import { useServices } from '@/src/contexts/ServicesContext';
 
 /** The state behind a `Keypad` and its `AmountDisplay`. */
-export function useAmountInput() {
+export function useAmountInput(onKeyPress?: () => void) {
   const { haptics } = useServices();
   const [text, setText] = useState('');
 
   function pressKey(key: KeypadKey) {
     haptics.playHaptic('selection');
     setText((currentText) => applyKeypadKey(currentText, key));
+    onKeyPress?.();
   }
 
   return {

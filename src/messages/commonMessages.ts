@@ -6,6 +6,7 @@ export const NO_CONNECTION_MESSAGE = 'No connection, try again';
 export const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 export function formatInsufficientFunds(balanceCents: number): string {
+  if (balanceCents === 0) return 'Your wallet is empty.';
   return `You only have ${formatAmount(balanceCents)} in your wallet.`;
 }
 

@@ -11,17 +11,18 @@ export const paymentMessages: RefusalMessages<PaymentRefusalCode> = {
 export const STUDENT_CODE_MESSAGE =
   "That's a student's entry code. Scan the shop code at the till.";
 export const UNRELATED_CODE_MESSAGE = "That isn't a Skaftin shop code. Look for one at the till.";
-export const AUTHENTICATION_CANCELLED_MESSAGE = "Confirm it's you to pay.";
 export const NO_DEBIT_MESSAGE = 'Nothing was taken from your wallet.';
-
-export const NO_SCREEN_LOCK_TEXT = {
-  title: 'Set a screen lock to pay',
-  message: "In your phone's Settings, search for Passcode or Screen lock and turn it on.",
-};
 
 export interface OutcomeText {
   title: string;
   message?: string;
+}
+
+export function getUnknownPaymentText(shopName: string): OutcomeText {
+  return {
+    title: 'Payment not confirmed yet',
+    message: `It may have reached ${shopName}. Retrying is safe: you won't pay twice.`,
+  };
 }
 
 /** `payment` is no longer pending. */

@@ -9,6 +9,11 @@ export const refundMessages = {
   student_deleted: "This student has deleted their account, so they can't be refunded.",
 } satisfies RefusalMessages<RefundRefusalCode>;
 
+export const UNKNOWN_REFUND_TEXT = {
+  title: 'Refund not confirmed yet',
+  message: "It may have gone through. Retrying is safe: you won't refund twice.",
+};
+
 /** Returns why no amount of `payment` can be refunded, or `null` when some can. */
 export function getRefundDisabledReason(payment: Payment): string | null {
   if (payment.status !== 'approved') return refundMessages.payment_not_refundable;

@@ -11,3 +11,8 @@ export const withdrawalMessages = {
   withdrawal_not_batched: 'Put this withdrawal in a batch first.',
   withdrawal_settled: 'This withdrawal has already been marked as paid or failed.',
 } satisfies RefusalMessages<WithdrawalRefusalCode>;
+
+export const UNKNOWN_WITHDRAWAL_TEXT = {
+  title: 'Withdrawal not confirmed yet',
+  message: "It may have gone through. Retrying is safe: you won't withdraw twice.",
+};

@@ -8,6 +8,13 @@ import type { QrToken } from '@skaftin/domain/qrPayload';
 import type { Voucher } from '@skaftin/domain/vouchers';
 import type { BankAccount, Withdrawal } from '@skaftin/domain/withdrawals';
 
+/** A refund or withdrawal that was sent and whose response has not arrived. */
+export interface UnansweredDebit {
+  scope: string;
+  request: { amountCents: number; idempotencyKey: string };
+  expiresAt: EpochMs;
+}
+
 /** The values that survive a restart, so that the app renders without waiting for the network. */
 export interface SavedValues {
   user: User | null;
@@ -40,6 +47,7 @@ export interface SavedValues {
   recentPayments: Payment[];
   bankAccount: BankAccount | null;
   withdrawals: Withdrawal[];
+  unansweredDebits: UnansweredDebit[];
 }
 
 export type SavedKey = keyof SavedValues;

@@ -28,12 +28,17 @@ export function ChargeAmountScreen({ navigation }: StackScreenProps<'Charge'>) {
         />
       }
     >
-      {!isOnline && <OfflineBanner />}
-      <PendingChargeList
-        charges={pendingCharges}
-        onSelect={(charge) => navigation.navigate('ChargeStatus', { charge })}
+      {pendingCharges.length > 0 && (
+        <PendingChargeList
+          charges={pendingCharges}
+          onSelect={(charge) => navigation.navigate('ChargeStatus', { charge })}
+        />
+      )}
+      <AmountEntry
+        input={input}
+        banner={!isOnline && <OfflineBanner />}
+        hint="Next, scan their entry code or student card."
       />
-      <AmountEntry input={input} hint="Next, scan their entry code or student card." />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { Screen } from '@/src/components/ui/Screen';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useIsOnline } from '@/src/hooks/data/useConnection';
 import { useChargeStatus } from '@/src/hooks/payments/useChargeStatus';
+import { useKeepAwake } from '@/src/hooks/useDisplay';
 import { getMerchantOutcomeText } from '@/src/messages/paymentMessages';
 import type { StackScreenProps } from '../../navigation/stack';
 
@@ -21,6 +22,8 @@ export function ChargeStatusScreen({ navigation, route }: StackScreenProps<'Char
     route.params.charge,
   );
   const amount = formatAmount(charge.amountCents);
+
+  useKeepAwake();
 
   if (charge.status !== 'pending') {
     return (
@@ -69,7 +72,7 @@ export function ChargeStatusScreen({ navigation, route }: StackScreenProps<'Char
         <ResultView
           status="pending"
           amount={amount}
-          title="Not confirmed yet"
+          title="Payment not confirmed yet"
           message="The student may have paid. Check before you charge them again."
         />
       ) : (

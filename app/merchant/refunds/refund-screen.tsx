@@ -3,7 +3,7 @@ import { ListSkeleton } from '@/src/components/ui/ListSkeleton';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
-import { useReceivedPayment } from '@/src/hooks/refunds/useRefund';
+import { useReceivedPayment } from '@/src/hooks/refunds/useReceivedPayment';
 import { getRefusalMessage } from '@/src/messages/errorMessages';
 import type { StackScreenProps } from '../../navigation/stack';
 import { RefundFlow } from './refund-flow';

@@ -1,6 +1,7 @@
 import { formatBankAccount } from '@skaftin/domain/banks';
 import { formatAmount } from '@skaftin/domain/money';
 import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
+import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { ConfirmationSheet } from '@/src/components/ui/ConfirmationSheet';
 import { DetailList } from '@/src/components/ui/DetailList';
@@ -13,16 +14,18 @@ import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
 import { useWindowLayout } from '@/src/components/ui/useWindowLayout';
 import { AmountEntry } from '@/src/components/wallet/AmountEntry';
+import { UnknownOutcome } from '@/src/components/wallet/UnknownOutcome';
 import { WithdrawalResult } from '@/src/components/withdrawals/WithdrawalResult';
 import { useIsOnline } from '@/src/hooks/data/useConnection';
 import { useBankAccount } from '@/src/hooks/withdrawals/useBankAccount';
 import { useWithdrawalRequest } from '@/src/hooks/withdrawals/useWithdrawalRequest';
-import { withdrawalMessages } from '@/src/messages/withdrawalMessages';
+import { UNKNOWN_WITHDRAWAL_TEXT, withdrawalMessages } from '@/src/messages/withdrawalMessages';
 import type { StackScreenProps } from '../../navigation/stack';
 
 export function WithdrawScreen({ navigation }: StackScreenProps<'Withdraw'>) {
   const bankAccountQuery = useBankAccount();
   const request = useWithdrawalRequest();
+  const { warningMessage, unknownOutcomeProps } = request;
   const isOnline = useIsOnline();
   const { isShort } = useWindowLayout();
   const bankAccount = bankAccountQuery.data;
@@ -58,11 +61,11 @@ export function WithdrawScreen({ navigation }: StackScreenProps<'Withdraw'>) {
     );
   }
 
-  if (request.response) {
+  if (request.receipt) {
     return (
       <Screen footer={<Button label="Done" onPress={navigation.goBack} />}>
         <WithdrawalResult
-          receipt={request.response}
+          receipt={request.receipt}
           bankAccount={bankAccount}
           withdrawal={request.withdrawal}
         />
@@ -70,17 +73,22 @@ export function WithdrawScreen({ navigation }: StackScreenProps<'Withdraw'>) {
     );
   }
 
+  if (unknownOutcomeProps) {
+    return (
+      <UnknownOutcome header={header} text={UNKNOWN_WITHDRAWAL_TEXT} {...unknownOutcomeProps} />
+    );
+  }
+
   const footer = (
     <Button
       label={request.input.amountCents === 0 ? 'Enter an amount' : `Withdraw ${amountText}`}
       isDisabled={!request.isAmountValid}
-      onPress={request.openConfirmation}
+      onPress={request.submitAmount}
     />
   );
 
   return (
     <Screen header={header} footer={footer}>
-      {!isOnline && <OfflineBanner />}
       {!isShort && (
         <ListGroup>
           <ListRow
@@ -94,6 +102,13 @@ export function WithdrawScreen({ navigation }: StackScreenProps<'Withdraw'>) {
       <AmountEntry
         input={request.input}
         errorMessage={request.amountError}
+        banner={
+          warningMessage ? (
+            <Banner tone="warning" message={warningMessage} />
+          ) : (
+            !isOnline && <OfflineBanner />
+          )
+        }
         hint={withdrawalMessages.below_minimum_withdrawal}
         shortcut={{ label: 'Use full balance', amountCents: request.balanceCents ?? 0 }}
       />

@@ -1,11 +1,10 @@
-import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
+import { StaleDataBanner } from '@/src/components/connection/StaleDataBanner';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListGroup } from '@/src/components/ui/ListGroup';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { QueryState } from '@/src/components/ui/QueryState';
 import { Screen } from '@/src/components/ui/Screen';
-import { SectionTitle } from '@/src/components/ui/SectionTitle';
 import { Text } from '@/src/components/ui/Text';
 import { WithdrawalRow } from '@/src/components/withdrawals/WithdrawalRow';
 import { useCampus } from '@/src/hooks/campus/useCampus';
@@ -33,8 +32,9 @@ export function WithdrawalsScreen({ navigation }: StackScreenProps<'Withdrawals'
       }
       {...pullToRefresh}
     >
-      {!isOnline && <OfflineBanner />}
-      {lastUpdatedText && <SectionTitle variant="overline" title={lastUpdatedText} />}
+      {query.data && query.errorMessage !== null && (
+        <StaleDataBanner isOnline={isOnline} lastUpdatedText={lastUpdatedText} />
+      )}
       <QueryState query={query}>
         {(withdrawals) =>
           withdrawals.length === 0 ? (

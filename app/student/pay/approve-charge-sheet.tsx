@@ -1,11 +1,14 @@
+import { formatAmount } from '@skaftin/domain/money';
 import type { Payment } from '@skaftin/domain/payments';
 import { ChargeRequest } from '@/src/components/payments/ChargeRequest';
-import { PaymentFailureBanner } from '@/src/components/payments/PaymentFailureBanner';
+import { getPaymentFailure } from '@/src/components/payments/paymentFailure';
 import { TopmostModal } from '@/src/components/payments/TopmostModal';
-import { UnknownOutcome } from '@/src/components/payments/UnknownOutcome';
+import { Banner } from '@/src/components/ui/Banner';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { Button } from '@/src/components/ui/Button';
+import { ResultView } from '@/src/components/ui/ResultView';
 import { useChargeApproval } from '@/src/hooks/payments/useChargeApproval';
+import { getUnknownPaymentText } from '@/src/messages/paymentMessages';
 import { StudentOutcome } from './student-outcome';
 
 interface ApproveChargeSheetProps {
@@ -23,12 +26,8 @@ export function ApproveChargeSheet({ initialCharge, onClose }: ApproveChargeShee
     onClose: approval.postponeCharge,
     testID: 'charge-sheet',
   };
-  const failureBanner = (
-    <PaymentFailureBanner
-      errorMessage={errorMessage}
-      authenticationResult={approval.authenticationResult}
-    />
-  );
+  const failure = getPaymentFailure(errorMessage, approval.authenticationResult);
+  const failureBanner = failure && <Banner {...failure} />;
 
   if (charge.status !== 'pending') {
     // Closing would put the next charge under a device prompt that is still open for this one.
@@ -57,7 +56,11 @@ export function ApproveChargeSheet({ initialCharge, onClose }: ApproveChargeShee
           </>
         }
       >
-        <UnknownOutcome amountCents={charge.amountCents} shopName={charge.shopName} />
+        <ResultView
+          status="pending"
+          amount={formatAmount(charge.amountCents)}
+          {...getUnknownPaymentText(charge.shopName)}
+        />
       </BottomSheet>
     );
   }

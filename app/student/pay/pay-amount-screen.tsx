@@ -1,20 +1,21 @@
-import type { KeypadKey } from '@skaftin/domain/amountInput';
 import { formatAmount } from '@skaftin/domain/money';
 import { MerchantCard } from '@/src/components/payments/MerchantCard';
-import { PaymentFailureBanner } from '@/src/components/payments/PaymentFailureBanner';
-import { UnknownOutcome } from '@/src/components/payments/UnknownOutcome';
+import { getPaymentFailure } from '@/src/components/payments/paymentFailure';
+import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
 import { useWindowLayout } from '@/src/components/ui/useWindowLayout';
 import { AmountEntry } from '@/src/components/wallet/AmountEntry';
+import { UnknownOutcome } from '@/src/components/wallet/UnknownOutcome';
 import { useLastUpdatedText } from '@/src/hooks/campus/useLastUpdatedText';
 import { usePayment } from '@/src/hooks/payments/usePayment';
 import { useAmountInput } from '@/src/hooks/useAmountInput';
 import { useWallet } from '@/src/hooks/useWallet';
 import { formatInsufficientFunds } from '@/src/messages/commonMessages';
+import { getUnknownPaymentText } from '@/src/messages/paymentMessages';
 import type { StackScreenProps } from '../../navigation/stack';
-import { StudentOutcome } from './student-outcome';
+import { PaymentReceipt } from './payment-receipt';
 
 /** The receipt replaces the keypad within this route, so Back cannot return to a paid amount. */
 export function PayAmountScreen({ navigation, route }: StackScreenProps<'PayAmount'>) {
@@ -22,62 +23,32 @@ export function PayAmountScreen({ navigation, route }: StackScreenProps<'PayAmou
   const { isShort } = useWindowLayout();
   const wallet = useWallet();
   const lastUpdatedText = useLastUpdatedText(wallet.lastUpdatedAt);
-  const input = useAmountInput();
   const payment = usePayment(route.params);
+  const input = useAmountInput(payment.clearFailure);
   const { amountCents } = input;
   const { result, unknownOutcome, isRunning } = payment;
 
-  if (result) {
-    const handleDone = () => navigation.popTo('Tabs', { screen: 'Home' });
-    return (
-      <Screen testID="receipt" footer={<Button label="Done" onPress={handleDone} />}>
-        <StudentOutcome {...result} />
-      </Screen>
-    );
-  }
+  if (result) return <PaymentReceipt result={result} navigation={navigation} />;
 
   const header = (
     <NavigationHeader title={isShort ? `Pay ${shopName}` : 'Pay'} onBack={navigation.goBack} />
   );
-  const failureBanner = (
-    <PaymentFailureBanner
-      errorMessage={payment.errorMessage}
-      authenticationResult={payment.authenticationResult}
-    />
-  );
 
   if (unknownOutcome) {
     return (
-      <Screen
+      <UnknownOutcome
         header={header}
-        footer={
-          <>
-            {failureBanner}
-            <Button
-              label="Retry"
-              icon="refresh"
-              isLoading={isRunning}
-              onPress={unknownOutcome.retry}
-            />
-            <Button
-              label="Change amount"
-              variant="secondary"
-              isDisabled={isRunning}
-              onPress={unknownOutcome.resolve}
-            />
-          </>
-        }
-      >
-        <UnknownOutcome amountCents={amountCents} shopName={shopName} />
-      </Screen>
+        amountCents={amountCents}
+        text={getUnknownPaymentText(shopName)}
+        errorMessage={payment.errorMessage}
+        isRunning={isRunning}
+        onRetry={unknownOutcome.retry}
+        onChangeAmount={unknownOutcome.resolve}
+      />
     );
   }
 
-  function handleKeyPress(key: KeypadKey) {
-    payment.clearFailure();
-    input.pressKey(key);
-  }
-
+  const failure = getPaymentFailure(payment.errorMessage, payment.authenticationResult);
   const balanceCents = wallet.data?.balanceCents;
   // The listener can report the debit before the response arrives.
   const fundsMessage = isRunning ? null : getFundsMessage(amountCents, balanceCents);
@@ -96,11 +67,11 @@ export function PayAmountScreen({ navigation, route }: StackScreenProps<'PayAmou
       }
     >
       {!isShort && <MerchantCard shopName={shopName} />}
-      {!fundsMessage && failureBanner}
       <AmountEntry
-        input={{ ...input, pressKey: handleKeyPress }}
+        input={input}
         shortcut={{ label: 'Use full balance', amountCents: balanceCents ?? 0 }}
         errorMessage={fundsMessage}
+        banner={failure && <Banner {...failure} />}
         hint={lastUpdatedText ? `Balance ${lastUpdatedText}` : undefined}
         isDisabled={isRunning}
       />
@@ -110,6 +81,7 @@ export function PayAmountScreen({ navigation, route }: StackScreenProps<'PayAmou
 
 function getFundsMessage(amountCents: number, balanceCents: number | undefined): string | null {
   if (balanceCents === undefined) return null;
-  if (balanceCents === 0) return 'Your wallet is empty.';
-  return amountCents > balanceCents ? formatInsufficientFunds(balanceCents) : null;
+  return balanceCents === 0 || amountCents > balanceCents
+    ? formatInsufficientFunds(balanceCents)
+    : null;
 }

@@ -25,7 +25,7 @@ export function ScanMerchantScreen({ navigation }: TabScreenProps<'Pay'>) {
       scanner={scanner}
       codeKind="qr"
       title="Pay a shop"
-      hint="Point the camera at the shop code"
+      hint="Scan the shop code"
       isBusy={isRunning}
       banner={renderBanner()}
       hasTabBar

@@ -8,25 +8,29 @@ interface AdmissionCountsCardProps {
   counts: Record<Meal, number> | undefined;
   /** Why `counts` is missing. With `null`, they are still loading. */
   missingReason: string | null;
+  lastUpdatedText: string | null;
   children: ReactNode;
 }
 
-export function AdmissionCountsCard({ counts, missingReason, children }: AdmissionCountsCardProps) {
-  const placeholder = missingReason ? { value: '–', caption: missingReason } : { value: undefined };
+export function AdmissionCountsCard({
+  counts,
+  missingReason,
+  lastUpdatedText,
+  children,
+}: AdmissionCountsCardProps) {
   return (
     <GradientCard
       testID="admission-counts"
       label="Admitted today"
-      {...(counts ? formatCounts(counts) : placeholder)}
+      lastUpdatedText={lastUpdatedText}
+      value={counts && formatCount(MEALS.reduce((total, meal) => total + counts[meal], 0))}
+      caption={
+        counts &&
+        MEALS.map((meal) => `${MEAL_LABELS[meal]} ${formatCount(counts[meal])}`).join(' · ')
+      }
+      missingReason={missingReason}
     >
       {children}
     </GradientCard>
   );
-}
-
-function formatCounts(counts: Record<Meal, number>) {
-  return {
-    value: formatCount(MEALS.reduce((total, meal) => total + counts[meal], 0)),
-    caption: MEALS.map((meal) => `${MEAL_LABELS[meal]} ${formatCount(counts[meal])}`).join(' · '),
-  };
 }

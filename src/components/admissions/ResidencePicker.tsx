@@ -25,7 +25,11 @@ export function ResidencePicker({ residences, selectedResidence, onSelect }: Res
       <SelectSheet
         isVisible={isOpen}
         title="Where are you scanning?"
-        options={residences.map(({ id, name }) => ({ value: id, label: name }))}
+        options={residences.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          icon: 'business-outline',
+        }))}
         value={selectedResidence?.id}
         emptyMessage="There are no dining halls yet. Ask the residence office to add one."
         onChange={onSelect}

@@ -13,6 +13,7 @@ interface StudentNumberSheetProps {
   isLoading: boolean;
   /** The server's answer to the last submitted number. */
   errorMessage: string | null;
+  onEdit: () => void;
   onSubmit: (studentNumber: string) => void;
   onClose: () => void;
 }
@@ -23,6 +24,7 @@ export function StudentNumberSheet({
   submitLabel,
   isLoading,
   errorMessage,
+  onEdit,
   onSubmit,
   onClose,
 }: StudentNumberSheetProps) {
@@ -50,6 +52,7 @@ export function StudentNumberSheet({
               autoCorrect={false}
               returnKeyType="go"
               errorMessage={errorMessage}
+              onChangeText={onEdit}
               onSubmitEditing={submitForm}
             />
             <Button label={submitLabel} isLoading={isLoading} onPress={submitForm} />

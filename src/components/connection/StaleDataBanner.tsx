@@ -1,4 +1,5 @@
 import { Banner } from '../ui/Banner';
+import { useWindowLayout } from '../ui/useWindowLayout';
 
 interface StaleDataBannerProps {
   isOnline: boolean;
@@ -8,12 +9,13 @@ interface StaleDataBannerProps {
 
 /** Marks data that could not be refreshed. */
 export function StaleDataBanner({ isOnline, lastUpdatedText }: StaleDataBannerProps) {
+  const { isNarrow } = useWindowLayout();
   const cause = isOnline ? 'No connection' : "You're offline";
   return (
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
-      message={lastUpdatedText ? `${cause} · ${lastUpdatedText}` : cause}
+      message={[cause, lastUpdatedText].filter(Boolean).join(isNarrow ? ',\n' : ' · ')}
     />
   );
 }

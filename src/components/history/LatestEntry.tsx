@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import type { CampusDate } from '@skaftin/domain/campusTime';
 import type { HistoryEntry } from '@skaftin/domain/ledger';
 import { ListGroup } from '../ui/ListGroup';
+import { useSheetItem } from '../ui/useSheetItem';
 import { EntryDetailsSheet } from './EntryDetailsSheet';
 import { HistoryRow } from './HistoryRow';
 
@@ -12,23 +12,20 @@ interface LatestEntryProps {
 }
 
 export function LatestEntry({ entry, timezone, today }: LatestEntryProps) {
-  const [areDetailsVisible, setAreDetailsVisible] = useState(false);
+  const details = useSheetItem<HistoryEntry>();
   return (
     <>
       <ListGroup testID="latest-entry">
-        <HistoryRow
-          entry={entry}
-          timezone={timezone}
-          today={today}
-          onPress={() => setAreDetailsVisible(true)}
-        />
+        <HistoryRow entry={entry} timezone={timezone} today={today} onPress={details.openSheet} />
       </ListGroup>
-      <EntryDetailsSheet
-        isVisible={areDetailsVisible}
-        entry={entry}
-        timezone={timezone}
-        onClose={() => setAreDetailsVisible(false)}
-      />
+      {details.item && (
+        <EntryDetailsSheet
+          isVisible={details.isOpen}
+          entry={details.item}
+          timezone={timezone}
+          onClose={details.closeSheet}
+        />
+      )}
     </>
   );
 }

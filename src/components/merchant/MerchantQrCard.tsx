@@ -5,7 +5,7 @@ import { QrCode } from '../ui/QrCode';
 import { Text } from '../ui/Text';
 import { useWindowLayout } from '../ui/useWindowLayout';
 
-const MAX_QR_HEIGHT_RATIO = 0.42;
+const MAX_QR_HEIGHT_RATIO = 0.4;
 
 interface MerchantQrCardProps {
   shopName: string;
@@ -18,12 +18,19 @@ export function MerchantQrCard({ shopName, qrPayload }: MerchantQrCardProps) {
   const { isShort } = useWindowLayout();
   const { width, height } = useWindowDimensions();
   const qrSize = Math.min(
-    width - (size.screenPadding + spacing.md) * 2,
+    width - (size.screenPadding + spacing.lg) * 2,
     Math.round(height * MAX_QR_HEIGHT_RATIO),
   );
 
   return (
-    <View style={[styles.card, shadow.raised, { backgroundColor: colors.qrBackground }]}>
+    <View
+      style={[
+        styles.card,
+        !isShort && styles.tallCard,
+        shadow.raised,
+        { backgroundColor: colors.qrBackground },
+      ]}
+    >
       <Text variant={isShort ? 'section' : 'title'} color="qrForeground" align="center">
         {shopName}
       </Text>
@@ -33,13 +40,16 @@ export function MerchantQrCard({ shopName, qrPayload }: MerchantQrCardProps) {
         label={`Shop code for ${shopName}`}
         testID="shop-code"
       />
-      <Text variant="bodyStrong" color="onGradientFillText" align="center">
-        Scan with Skaftin to pay
-      </Text>
+      {!isShort && (
+        <Text variant="bodyStrong" color="onGradientFillText" align="center">
+          Scan with Skaftin to pay
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxl, borderRadius: radius.sheet },
+  card: { padding: spacing.lg, borderRadius: radius.sheet },
+  tallCard: { paddingVertical: spacing.xxl },
 });

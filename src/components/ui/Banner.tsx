@@ -17,7 +17,7 @@ const TONE_ICONS = {
 
 type BannerTone = keyof typeof TONE_ICONS;
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   title?: string;
   tone?: BannerTone;

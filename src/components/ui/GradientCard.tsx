@@ -11,24 +11,44 @@ import { Text } from './Text';
 
 interface GradientCardProps {
   label: string;
+  lastUpdatedText?: string | null;
   /** A formatted amount or count; `undefined` shows a skeleton. */
   value: string | undefined;
   caption?: string;
+  /** Replaces the skeleton while `value` is `undefined`. */
+  missingReason?: string | null;
   /** Buttons in the `onGradient` variants. */
   children?: ReactNode;
   testID?: string;
 }
 
-export function GradientCard({ label, value, caption, children, testID }: GradientCardProps) {
+export function GradientCard({
+  label,
+  lastUpdatedText,
+  value,
+  caption,
+  missingReason,
+  children,
+  testID,
+}: GradientCardProps) {
   const { colors } = useTheme();
+  const content =
+    value === undefined && missingReason
+      ? { value: '–', caption: missingReason }
+      : { value, caption };
   return (
     <Gradient style={styles.card}>
       <View style={[styles.ring, { borderColor: colors.gradientOrnament }]} />
-      <View accessible aria-busy={value === undefined} testID={testID} style={styles.summary}>
+      <View
+        accessible
+        aria-busy={content.value === undefined}
+        testID={testID}
+        style={styles.summary}
+      >
         <Text variant="caption" color="onGradientSecondary">
-          {label}
+          {lastUpdatedText ? `${label} · ${lastUpdatedText}` : label}
         </Text>
-        {value === undefined ? (
+        {content.value === undefined ? (
           <View style={styles.skeleton}>
             <Skeleton
               width={168}
@@ -39,14 +59,14 @@ export function GradientCard({ label, value, caption, children, testID }: Gradie
           </View>
         ) : (
           <AmountText
-            value={value}
+            value={content.value}
             color="onGradient"
             horizontalInset={(size.screenPadding + spacing.xl) * 2}
           />
         )}
-        {caption ? (
+        {content.caption ? (
           <Text variant="caption" color="onGradientSecondary">
-            {caption}
+            {content.caption}
           </Text>
         ) : null}
       </View>

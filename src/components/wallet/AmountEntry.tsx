@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAmount } from '@skaftin/domain/money';
 import { spacing, textStyles } from '@/constants/theme';
@@ -14,33 +15,48 @@ interface AmountEntryProps {
   shortcut?: { label: string; amountCents: number };
   errorMessage?: string | null;
   hint?: string;
+  /** Replaces the shortcut and hint, so that the keypad still fits. `errorMessage` overrides it. */
+  banner?: ReactNode;
   isDisabled?: boolean;
 }
 
 /** The body of every screen that asks for an amount. */
-export function AmountEntry({ input, shortcut, errorMessage, hint, isDisabled }: AmountEntryProps) {
+export function AmountEntry({
+  input,
+  shortcut,
+  errorMessage,
+  hint,
+  banner,
+  isDisabled,
+}: AmountEntryProps) {
   useAnnouncement(errorMessage);
 
   return (
     <>
       <View style={styles.amount}>
         <AmountDisplay text={input.text} isInvalid={Boolean(errorMessage)} />
-        {shortcut && shortcut.amountCents > 0 && (
-          <Chip
-            label={`${shortcut.label} · ${formatAmount(shortcut.amountCents)}`}
-            isDisabled={isDisabled}
-            onPress={() => input.setAmountCents(shortcut.amountCents)}
-          />
+        {banner && !errorMessage ? (
+          <View style={styles.banner}>{banner}</View>
+        ) : (
+          <>
+            {shortcut && shortcut.amountCents > 0 && (
+              <Chip
+                label={`${shortcut.label} · ${formatAmount(shortcut.amountCents)}`}
+                isDisabled={isDisabled}
+                onPress={() => input.setAmountCents(shortcut.amountCents)}
+              />
+            )}
+            <Text
+              role={errorMessage ? 'alert' : undefined}
+              variant={errorMessage ? 'label' : 'caption'}
+              color={errorMessage ? 'error' : 'textSecondary'}
+              align="center"
+              style={styles.message}
+            >
+              {errorMessage || hint}
+            </Text>
+          </>
         )}
-        <Text
-          role={errorMessage ? 'alert' : undefined}
-          variant={errorMessage ? 'label' : 'caption'}
-          color={errorMessage ? 'error' : 'textSecondary'}
-          align="center"
-          style={styles.message}
-        >
-          {errorMessage || hint}
-        </Text>
       </View>
       <Keypad onKeyPress={input.pressKey} isDisabled={isDisabled} />
     </>
@@ -49,6 +65,7 @@ export function AmountEntry({ input, shortcut, errorMessage, hint, isDisabled }:
 
 const styles = StyleSheet.create({
   amount: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  banner: { alignSelf: 'stretch' },
   // Reserves a line, so that the amount stays still when an error appears.
   message: { minHeight: textStyles.label.lineHeight },
 });

@@ -3,8 +3,9 @@ import { formatAmount } from '@skaftin/domain/money';
 import { GradientCard } from '../ui/GradientCard';
 
 interface BalanceCardProps {
-  /** `undefined` shows a skeleton. */
+  /** `undefined` shows `errorMessage`, or else a skeleton. */
   balanceCents: number | undefined;
+  errorMessage?: string | null;
   lastUpdatedText: string | null;
   caption?: string;
   children?: ReactNode;
@@ -12,6 +13,7 @@ interface BalanceCardProps {
 
 export function BalanceCard({
   balanceCents,
+  errorMessage,
   lastUpdatedText,
   caption,
   children,
@@ -19,8 +21,10 @@ export function BalanceCard({
   return (
     <GradientCard
       testID="balance-card"
-      label={lastUpdatedText ? `Wallet balance · ${lastUpdatedText}` : 'Wallet balance'}
+      label="Wallet balance"
+      lastUpdatedText={lastUpdatedText}
       value={balanceCents === undefined ? undefined : formatAmount(balanceCents)}
+      missingReason={errorMessage}
       caption={caption}
     >
       {children}

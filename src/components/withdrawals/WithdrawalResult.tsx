@@ -10,7 +10,7 @@ import { REVERSAL_MESSAGE, WITHDRAWAL_STATUS_STYLES } from './withdrawalText';
 const IN_PROGRESS_RESULT = {
   status: 'success',
   title: 'Withdrawal requested',
-  message: 'The residence office will pay it into your account. Track it under Withdrawals.',
+  message: 'The residence office will pay it into your account.',
 } as const;
 
 const RESULTS = {

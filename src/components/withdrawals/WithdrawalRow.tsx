@@ -3,7 +3,7 @@ import { formatBankAccount } from '@skaftin/domain/banks';
 import { formatTimestamp } from '@skaftin/domain/campusTime';
 import { formatAmount } from '@skaftin/domain/money';
 import type { Withdrawal } from '@skaftin/domain/withdrawals';
-import { radius, size, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -18,6 +18,11 @@ export function WithdrawalRow({ withdrawal, timezone }: WithdrawalRowProps) {
   const { colors } = useTheme();
   const { amountCents, bankAccount, createdAt, failureReason, providerRef } = withdrawal;
   const { label, tone, icon } = WITHDRAWAL_STATUS_STYLES[withdrawal.status];
+  const captionLines = [
+    formatBankAccount(bankAccount),
+    formatTimestamp(createdAt, timezone),
+    providerRef && `Reference ${providerRef}`,
+  ];
 
   return (
     <View>
@@ -25,14 +30,9 @@ export function WithdrawalRow({ withdrawal, timezone }: WithdrawalRowProps) {
         icon={icon}
         tone={tone}
         title={formatAmount(amountCents)}
-        caption={`${formatBankAccount(bankAccount)}\n${formatTimestamp(createdAt, timezone)}`}
+        caption={captionLines.filter(Boolean).join('\n')}
         badge={{ label, tone }}
       />
-      {providerRef !== null && (
-        <Text variant="caption" color="textSecondary" style={styles.reference}>
-          Reference {providerRef}
-        </Text>
-      )}
       {failureReason !== null && (
         <View accessible style={[styles.failure, { backgroundColor: colors.errorTint }]}>
           <Text variant="label" color="error">
@@ -49,10 +49,4 @@ export function WithdrawalRow({ withdrawal, timezone }: WithdrawalRowProps) {
 
 const styles = StyleSheet.create({
   failure: { margin: spacing.lg, marginTop: 0, padding: spacing.md, borderRadius: radius.control },
-  reference: {
-    marginTop: -spacing.md,
-    marginBottom: spacing.md,
-    marginLeft: spacing.lg + size.tile + spacing.md,
-    marginRight: spacing.lg,
-  },
 });

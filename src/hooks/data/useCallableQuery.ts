@@ -1,6 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { CallableName, CallableRequest, CallableResponse } from '@skaftin/domain/callables';
+import type { EpochMs } from '@skaftin/domain/campusTime';
 import { callableApi } from '@/src/store/callableApi';
+import { selectClockOffsetMs } from '@/src/store/sessionSlice';
+import { useAppSelector } from '@/src/store/store';
 import type { QueryResult } from './queryResult';
 
 /**
@@ -11,7 +14,8 @@ export function useCallableQuery<Name extends CallableName>(
   name: Name,
   request: CallableRequest<Name> | null,
   { pollingIntervalMs = 0 } = {},
-): QueryResult<CallableResponse<Name>> {
+): QueryResult<CallableResponse<Name>> & { receivedAt: EpochMs | null } {
+  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const query = callableApi.useGetResponseQuery(request ? { name, request } : skipToken, {
     pollingInterval: pollingIntervalMs,
   });
@@ -20,5 +24,6 @@ export function useCallableQuery<Name extends CallableName>(
     data: query.currentData as CallableResponse<Name> | undefined,
     errorMessage: query.isFetching ? null : (query.error?.message ?? null),
     retry: query.refetch,
+    receivedAt: query.fulfilledTimeStamp ? query.fulfilledTimeStamp + clockOffsetMs : null,
   };
 }

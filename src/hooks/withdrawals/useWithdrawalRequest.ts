@@ -1,27 +1,16 @@
 import { MIN_WITHDRAWAL_CENTS } from '@skaftin/domain/withdrawals';
-import { formatInsufficientFunds } from '@/src/messages/commonMessages';
-import { useConfirmedMutation } from '../data/useConfirmedMutation';
-import { useAmountInput } from '../useAmountInput';
-import { useWallet } from '../useWallet';
+import { useServices } from '@/src/contexts/ServicesContext';
+import { useDebit } from '../merchant/useDebit';
 import { useWithdrawals } from './useWithdrawals';
 
 export function useWithdrawalRequest() {
-  const balanceCents = useWallet().data?.balanceCents;
+  const { callables } = useServices();
   const withdrawals = useWithdrawals().data;
-  const input = useAmountInput();
-  const { amountCents } = input;
-  const request = useConfirmedMutation('requestWithdrawal', { amountCents });
-
-  // The wallet listener can report the debit while the sheet still waits for the response.
-  const exceedsBalance =
-    !request.sheetProps.isVisible && balanceCents !== undefined && amountCents > balanceCents;
+  const debit = useDebit('withdrawal', (request) => callables.call('requestWithdrawal', request));
 
   return {
-    ...request,
-    input,
-    balanceCents,
-    amountError: exceedsBalance ? formatInsufficientFunds(balanceCents) : null,
-    isAmountValid: amountCents >= MIN_WITHDRAWAL_CENTS && !exceedsBalance,
-    withdrawal: withdrawals?.find(({ id }) => id === request.response?.withdrawalId),
+    ...debit,
+    isAmountValid: debit.input.amountCents >= MIN_WITHDRAWAL_CENTS && debit.amountError === null,
+    withdrawal: withdrawals?.find(({ id }) => id === debit.receipt?.withdrawalId),
   };
 }

@@ -3,6 +3,7 @@ import { createCampus } from '@/test/fixtures/campus';
 import { payMerchant } from '@/test/fixtures/payments';
 import { openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
+import { openLoadingHome } from '../support/loadingHome';
 import { setOnline } from '../support/network';
 import { test } from '../support/test';
 
@@ -11,7 +12,14 @@ async function receivePayment(campus, merchant, name, amountCents) {
   return payMerchant({ campus, student, merchant }, amountCents);
 }
 
-test('merchant home, refund and shop tools', async ({ page }) => {
+test('merchant home: loading', async ({ page }) => {
+  const campus = await createCampus();
+  await openLoadingHome(page, campus, await createMerchant(campus));
+  await waitForText(page, 'Wallet balance');
+  await capture(page, 'merchant-home-loading');
+});
+
+test('merchant home, refund and tools', async ({ page }) => {
   const campus = await createCampus({ time: '12:37' });
   const merchant = await createMerchant(campus, { balanceCents: 473_000 });
   await receivePayment(campus, merchant, 'Johan Venter', 1800);

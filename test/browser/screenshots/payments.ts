@@ -31,7 +31,7 @@ test('student pays a shop', async ({ page }) => {
   await captureWithText(page, 'Settings', 'student-pay-camera-blocked');
   await setCameraPermission(page, 'granted');
   await moveToForeground(page);
-  await captureWithText(page, 'Point the camera', 'student-pay-scan');
+  await captureWithText(page, 'Scan the shop code', 'student-pay-scan');
   await scanCode(page, 'https://example.com');
   await captureWithText(page, "isn't a Skaftin shop code", 'student-pay-wrong-code');
   await scanCode(page, merchant.qrPayload);
@@ -168,7 +168,7 @@ test('merchant charges a student', async ({ page }) => {
   await enterDigits(page, '22');
   await captureWithText(page, 'Charge R22.00', 'merchant-charge-amount');
   await pressControl(page, 'Charge R22.00');
-  await captureWithText(page, 'Point the camera', 'merchant-charge-scan');
+  await captureWithText(page, 'Scan the entry code', 'merchant-charge-scan');
   await scanCode(page, '1234567890');
   await captureWithText(page, "We don't know this card", 'merchant-charge-unknown-card');
   await pressControl(page, 'Type student number');
@@ -200,4 +200,14 @@ test('merchant charges a student', async ({ page }) => {
 
   await campus.call(student, 'approvePayment', await openCharge(2200));
   await captureWithText(page, 'Paid by', 'merchant-charge-paid');
+
+  await chargeStudent(parties, 1500);
+  await chargeStudent(
+    { ...parties, student: await createStudent(campus, { name: 'Aisha Patel' }) },
+    4250,
+  );
+  await page.getByText('R22.00 received').waitFor({ state: 'hidden' });
+  await pressControl(page, 'New charge');
+  await pressControl(page, '2 waiting charges');
+  await captureWithText(page, 'Aisha P.', 'merchant-charge-waiting');
 });

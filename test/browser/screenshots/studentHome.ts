@@ -5,20 +5,13 @@ import { createPaymentParties, payMerchant } from '@/test/fixtures/payments';
 import { openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
 import { moveToForeground } from '../support/device';
+import { openLoadingHome } from '../support/loadingHome';
 import { delayRequests, failRequests, setOnline } from '../support/network';
 import { test } from '../support/test';
 
 test('student home: loading', async ({ page }) => {
   const campus = await createCampus();
-  // Home mounts once the server time arrives, so only its own Firestore requests are held.
-  const releaseServerTime = await delayRequests(page, 'getServerTime');
-  await openApp(page, campus, await createStudent(campus));
-  await page.waitForFunction(() => {
-    const savedText = JSON.stringify(sessionStorage);
-    return savedText.includes('mealWindows') && savedText.includes('cutoffTime');
-  });
-  await delayRequests(page, 'firestore');
-  releaseServerTime();
+  await openLoadingHome(page, campus, await createStudent(campus));
   await waitForText(page, 'Wallet balance');
   await capture(page, 'student-home-loading');
 });

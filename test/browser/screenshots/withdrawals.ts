@@ -64,9 +64,13 @@ test('bank details and withdrawals', async ({ page }) => {
   const restoreRequests = await failRequests(page, 'requestWithdrawal');
   await pressControl(page, 'Confirm withdrawal');
   await waitForText(page, 'No connection');
-  await capture(page, 'merchant-withdraw-error');
+  await capture(page, 'merchant-withdraw-unknown');
+  await pressControl(page, 'Change amount');
+  await waitForText(page, 'Check History first');
+  await capture(page, 'merchant-withdraw-warning');
   await restoreRequests();
-  await pressControl(page, 'Confirm withdrawal');
+  await pressControl(page, 'Withdraw R150.00');
+  await pressControl(page, 'Retry');
   await waitForText(page, 'Processing');
   await capture(page, 'merchant-withdraw-result');
   await pressControl(page, 'Done');

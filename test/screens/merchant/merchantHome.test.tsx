@@ -147,9 +147,8 @@ describe('refunding a recent payment', () => {
     await pressButton('Refund R30.00');
     phone.dropNextResponse('refundPayment');
     await pressButton('Confirm refund');
-    await screen.findByText('No connection, try again');
 
-    await pressButton('Confirm refund');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Refunded to Lerato M.')).toBeOnTheScreen();
     expect(await getBalanceCents(campus, student)).toBe(4500);

@@ -1,5 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { issueQrPayload } from '@/test/fixtures/accounts';
+import { createStudent, issueQrPayload } from '@/test/fixtures/accounts';
 import { chargeStudent, createPaymentParties, getPayment } from '@/test/fixtures/payments';
 import { pressButton, scanCode, typeInto } from '@/test/support/interactions';
 import { launchApp } from '@/test/support/launchApp';
@@ -30,13 +30,32 @@ test("a charge by entry code turns into a receipt on the student's approval", as
   expect(outcome.getByText(reference)).toBeOnTheScreen();
 });
 
-test('a charge by typed number can be reopened and cancelled', async () => {
+test('a typed student number creates a charge', async () => {
   await prepareCharge(phone, '20');
   await pressButton('Type student number');
   await typeInto('Student number', student.studentNumber);
+
   await pressButton('Send charge');
-  await screen.findByText('Waiting for Lerato M.');
-  await pressButton('Close');
+
+  expect(await screen.findByText('Waiting for Lerato M.')).toBeOnTheScreen();
+});
+
+test('several pending charges open from one row', async () => {
+  await chargeStudent(parties, 2000);
+  await chargeStudent(
+    { ...parties, student: await createStudent(campus, { name: 'Aisha Patel' }) },
+    900,
+  );
+  await pressButton('Charge');
+  await pressButton(/^2 waiting charges/);
+
+  await pressButton(/^Aisha P\./);
+
+  expect(await screen.findByText('Waiting for Aisha P.')).toBeOnTheScreen();
+});
+
+test('a pending charge can be cancelled', async () => {
+  await chargeStudent(parties, 2000);
   await pressButton('Charge');
   await pressButton(/^Lerato M\., Not paid yet/);
 

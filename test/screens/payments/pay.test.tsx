@@ -14,19 +14,20 @@ beforeEach(async () => {
 });
 
 describe('the Pay tab', () => {
-  test('says why each unusable code cannot be paid', async () => {
-    const suspendedMerchant = await createMerchant(campus, { status: 'suspended' });
+  test.each([
+    ['an entry code', () => issueQrPayload(campus, student), /^That's a student's entry code/],
+    ['an unrelated code', () => 'https://example.com/menu', /^That isn't a Skaftin shop code/],
+    [
+      "a suspended merchant's code",
+      async () => (await createMerchant(campus, { status: 'suspended' })).qrPayload,
+      /^This shop can't take Skaftin payments/,
+    ],
+  ])('says why %s cannot be paid', async (_case, getText, expectedMessage) => {
     await pressTab('Pay');
 
-    for (const [text, expectedMessage] of [
-      [await issueQrPayload(campus, student), /^That's a student's entry code/],
-      ['https://example.com/menu', /^That isn't a Skaftin shop code/],
-      [suspendedMerchant.qrPayload, /^This shop can't take Skaftin payments/],
-    ]) {
-      await scanCode(phone, text);
+    await scanCode(phone, await getText());
 
-      expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-    }
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('has no camera while it is hidden', async () => {

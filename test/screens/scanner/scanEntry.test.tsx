@@ -43,8 +43,14 @@ describe('Home', () => {
   });
 });
 
+test('Scan entry keeps the display awake', async () => {
+  const { phone } = await launchScanEntry();
+
+  await waitFor(() => expect(phone.device.isKeptAwake()).toBe(true));
+});
+
 describe('a verdict', () => {
-  test('is announced, with a sound and a haptic, on a screen that stays awake', async () => {
+  test('is announced, with a sound and a haptic', async () => {
     const launch = await launchScanEntry();
     const { device } = launch.phone;
 
@@ -57,7 +63,6 @@ describe('a verdict', () => {
     );
     expect(device.playedSounds).toEqual(['admitted']);
     expect(device.playedHaptics).toEqual(['success']);
-    expect(device.isKeptAwake()).toBe(true);
   });
 
   test('has no sound while muted', async () => {
