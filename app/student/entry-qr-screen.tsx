@@ -18,6 +18,9 @@ import { useFullBrightness, useKeepAwake } from '@/src/hooks/useDisplay';
 import { useStudentProfile, useStudentResidence } from '@/src/hooks/useStudentProfile';
 import type { StackScreenProps } from '../navigation/stack';
 
+/** A long name at a larger scale would push the QR code off the screen. */
+const MAX_NAME_FONT_SCALE = 1.3;
+
 export function EntryQrScreen({ navigation }: StackScreenProps<'EntryQr'>) {
   const { settings, mealWindows } = useCampus();
   const dateTime = useCampusDateTime();
@@ -43,10 +46,19 @@ export function EntryQrScreen({ navigation }: StackScreenProps<'EntryQr'>) {
       <Card style={[styles.card, !isShort && styles.tallCard]}>
         {profile && (
           <View accessible style={styles.student}>
-            <Text variant={isShort ? 'section' : 'title'} align="center">
+            <Text
+              variant={isShort ? 'section' : 'title'}
+              maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+              align="center"
+            >
               {profile.fullName}
             </Text>
-            <Text variant={isShort ? 'caption' : 'body'} color="textSecondary" align="center">
+            <Text
+              variant={isShort ? 'caption' : 'body'}
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+              align="center"
+            >
               {[profile.studentNumber, residence?.name].filter(Boolean).join(' · ')}
             </Text>
           </View>

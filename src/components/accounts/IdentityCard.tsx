@@ -17,7 +17,7 @@ export function IdentityCard({ name, caption, badge }: IdentityCardProps) {
   const { isNarrow, isLargeText } = useWindowLayout();
   return (
     <Card style={styles.card}>
-      <Avatar name={name} isLarge={!isNarrow && !isLargeText} />
+      {!isLargeText && <Avatar name={name} isLarge={!isNarrow} />}
       <View style={styles.text}>
         <Text role="heading" variant="section">
           {name}

@@ -1,5 +1,6 @@
 import type { HistoryEntry } from '@skaftin/domain/ledger';
 import type { Tone } from '@/constants/theme';
+import { getStudentLabel } from '../merchant/paymentText';
 import { getInitials } from '../ui/getInitials';
 import type { IconName } from '../ui/Icon';
 
@@ -10,9 +11,7 @@ interface EntryDescription {
 }
 
 export function describeEntry(entry: HistoryEntry, isMerchant: boolean): EntryDescription {
-  const counterparty = isMerchant
-    ? (entry.studentName ?? 'Former student')
-    : (entry.shopName ?? 'Shop');
+  const counterparty = isMerchant ? getStudentLabel(entry) : (entry.shopName ?? 'Shop');
 
   switch (entry.kind) {
     case 'voucher_credit':

@@ -14,7 +14,7 @@ export function MerchantQrRow({ qrPayload, onPress }: MerchantQrRowProps) {
     <ListGroup>
       <ListRow
         title="Your shop code"
-        caption="Students scan it to pay. Tap to enlarge or print."
+        caption={isLargeText ? undefined : 'Students scan it to pay. Tap to enlarge or print.'}
         leading={
           <QrCode value={qrPayload} size={isNarrow || isLargeText ? 76 : 100} label="Shop code" />
         }

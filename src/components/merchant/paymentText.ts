@@ -7,7 +7,7 @@ import {
 import { formatAmount, formatQuantity } from '@skaftin/domain/money';
 import type { DailyRevenue, Payment } from '@skaftin/domain/payments';
 
-export function getStudentLabel({ studentName }: Payment): string {
+export function getStudentLabel({ studentName }: { studentName?: string | null }): string {
   return studentName ?? 'Former student';
 }
 

@@ -17,7 +17,7 @@ interface ChargeRequestProps {
 }
 
 export function ChargeRequest({ charge, balanceCents }: ChargeRequestProps) {
-  const { isShort } = useWindowLayout();
+  const { isShort, isLargeText } = useWindowLayout();
   const title = `${charge.shopName} is charging you`;
   const amount = formatAmount(charge.amountCents);
   useAnnouncement(`${title} ${amount}`);
@@ -31,7 +31,7 @@ export function ChargeRequest({ charge, balanceCents }: ChargeRequestProps) {
         </Text>
         <AmountText
           value={amount}
-          variant={isShort ? 'amount' : 'amountLarge'}
+          variant={isShort && !isLargeText ? 'amount' : 'amountLarge'}
           align="center"
           horizontalInset={spacing.xxl * 2}
         />

@@ -11,7 +11,7 @@ interface AmountDisplayProps {
 }
 
 export function AmountDisplay({ text, isInvalid = false }: AmountDisplayProps) {
-  const { isShort } = useWindowLayout();
+  const { isShort, isLargeText } = useWindowLayout();
   const { typedText, placeholderText } = formatInputText(text);
   useAnnouncement(typedText);
 
@@ -19,7 +19,7 @@ export function AmountDisplay({ text, isInvalid = false }: AmountDisplayProps) {
     <AmountText
       value={typedText}
       placeholderSuffix={placeholderText}
-      variant={isShort ? 'amount' : 'amountLarge'}
+      variant={isShort && !isLargeText ? 'amount' : 'amountLarge'}
       color={isInvalid ? 'error' : 'text'}
       align="center"
     />

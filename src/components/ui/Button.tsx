@@ -5,6 +5,7 @@ import { useTheme } from '@/src/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useWindowLayout } from './useWindowLayout';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
@@ -50,6 +51,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = getButtonColors(variant, isDisabled);
+  const { isLargeText } = useWindowLayout();
   const isDimmed = isDisabled && variant.startsWith('onGradient');
 
   return (
@@ -67,7 +69,7 @@ export function Button({
         ]}
       >
         <View style={[styles.content, isDimmed && styles.dimmed, isLoading && styles.hidden]}>
-          {icon && <Icon name={icon} color={foreground} />}
+          {icon && !isLargeText && <Icon name={icon} color={foreground} />}
           <Text
             variant="row"
             color={foreground}

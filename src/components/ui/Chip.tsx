@@ -35,7 +35,13 @@ export function Chip({ label, onPress, isSelected, icon, isDisabled = false }: C
     >
       <View style={[styles.chip, colorStyle]}>
         {icon && <Icon name={icon} size={size.iconSmall} color={foreground} />}
-        <Text variant="label" color={foreground} maxFontSizeMultiplier={1.6} style={styles.label}>
+        <Text
+          variant="label"
+          color={foreground}
+          align="center"
+          maxFontSizeMultiplier={1.6}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

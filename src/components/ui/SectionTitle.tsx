@@ -14,7 +14,7 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, variant = 'section', action }: SectionTitleProps) {
   return (
-    <View style={[styles.row, action && styles.rowWithAction]}>
+    <View style={styles.row}>
       <Text
         role="heading"
         variant={variant}
@@ -23,7 +23,11 @@ export function SectionTitle({ title, variant = 'section', action }: SectionTitl
       >
         {title}
       </Text>
-      {action && <TextLink {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <TextLink {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -31,6 +35,6 @@ export function SectionTitle({ title, variant = 'section', action }: SectionTitl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // Cancels the height that the action's touch target adds.
-  rowWithAction: { marginVertical: -spacing.md },
+  action: { marginVertical: -spacing.md },
   title: { flex: 1 },
 });

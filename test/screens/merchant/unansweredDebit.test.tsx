@@ -79,3 +79,14 @@ test('a refused retry returns to the keypad with the reason', async () => {
   expect(await screen.findByText('You only have R10.00 in your wallet.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Withdraw R50.00' })).toBeOnTheScreen();
 });
+
+test('a request that is stopped while offline keeps its confirmation open', async () => {
+  await openWithdraw();
+  await screen.findByText('Use full balance · R300.00');
+  phone.goOffline();
+
+  await sendAmount('50');
+
+  expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+  expect(screen.getByText('Withdraw R50.00?')).toBeOnTheScreen();
+});

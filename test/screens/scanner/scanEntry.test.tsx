@@ -30,6 +30,16 @@ describe('Home', () => {
     expect(screen.getByRole('radio', { name: 'Lunch' })).toBeChecked();
   });
 
+  test('says offline when the counts were last updated', async () => {
+    const { phone } = await launchScanner();
+    await selectResidence('Protea House');
+    await screen.findByText('Breakfast 0 · Lunch 0 · Dinner 0');
+
+    phone.goOffline();
+
+    expect(await screen.findByText(/^Admitted today · last updated \d\d:\d\d$/)).toBeOnTheScreen();
+  });
+
   test('scans for the selected meal', async () => {
     const launch = await launchScanner();
     await selectResidence('Protea House');
