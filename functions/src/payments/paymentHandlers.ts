@@ -1,3 +1,4 @@
+import { queueByCaller } from '../calls/queueByCaller';
 import { approvePayment, cancelCharge, declinePayment } from './chargeDecisions';
 import { createCharge } from './createCharge';
 import { getMerchant } from './merchants';
@@ -5,10 +6,10 @@ import { createPayment, resolvePaymentOutcome } from './studentPayments';
 
 export const paymentHandlers = {
   getMerchant,
-  createPayment,
+  createPayment: queueByCaller(createPayment),
   resolvePaymentOutcome,
   createCharge,
   cancelCharge,
-  approvePayment,
+  approvePayment: queueByCaller(approvePayment),
   declinePayment,
 };

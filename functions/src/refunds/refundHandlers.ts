@@ -1,3 +1,4 @@
+import { queueByCaller } from '../calls/queueByCaller';
 import { refundPayment } from './refundPayment';
 
-export const refundHandlers = { refundPayment };
+export const refundHandlers = { refundPayment: queueByCaller(refundPayment) };

@@ -1,3 +1,4 @@
+import { queueByCaller } from '../calls/queueByCaller';
 import { createPayoutBatch } from './createPayoutBatch';
 import { exportPayoutBatch } from './exportPayoutBatch';
 import { markWithdrawalFailed, markWithdrawalPaid } from './markWithdrawal';
@@ -12,7 +13,7 @@ import { saveBankAccount } from './saveBankAccount';
 
 export const withdrawalHandlers = {
   saveBankAccount,
-  requestWithdrawal,
+  requestWithdrawal: queueByCaller(requestWithdrawal),
   getPayoutSummary,
   previewPayoutBatch,
   createPayoutBatch,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expirePayments } from '@/functions/src/payments/expirePayments';
 import { createManualClock } from '@/test/fakes/manualClock';
 import type { Campus } from '@/test/fixtures/campus';
-import { chargeStudent, getPayment } from '@/test/fixtures/payments';
+import { chargeStudent, getPayment, payMerchant } from '@/test/fixtures/payments';
 import { createParties, readBalances } from './parties';
 import type { Race } from './race';
 
@@ -12,6 +12,30 @@ const UNPAID = { studentCents: 4500, merchantCents: 0 };
 const BOTH_SUCCEED = ['success', 'success'];
 
 export const paymentRaces: Race[] = [
+  {
+    title: 'two payments of the same money',
+    async arrange(campus) {
+      const parties = await createParties(campus);
+      return {
+        actions: [() => payMerchant(parties, 3000), () => payMerchant(parties, 3000)],
+        readState: () => readBalances(parties),
+      };
+    },
+    whenFirstWins: { results: ['success', 'insufficient_funds'], state: PAID },
+    whenSecondWins: { results: ['insufficient_funds', 'success'], state: PAID },
+  },
+  {
+    title: 'a payment against its retry with the same idempotency key',
+    async arrange(campus) {
+      const parties = await createParties(campus);
+      const { student, merchant } = parties;
+      const request = { merchantId: merchant.id, amountCents: 3000, idempotencyKey: randomUUID() };
+      const sendRequest = () => campus.call(student, 'createPayment', request);
+      return { actions: [sendRequest, sendRequest], readState: () => readBalances(parties) };
+    },
+    whenFirstWins: { results: ['success', 'success'], state: PAID },
+    whenSecondWins: { results: ['success', 'success'], state: PAID },
+  },
   {
     title: 'an approval against a decline',
     arrange: (campus) =>
