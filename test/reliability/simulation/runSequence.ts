@@ -14,8 +14,11 @@ export const OPERATIONS_PER_SEQUENCE = 250;
 const OPERATIONS_PER_STATE_CHECK = 25;
 const REPORTED_CALL_COUNT = 25;
 
-/** Runs the operations that `seed` generates on a new campus, and returns the calls they made. */
-export async function runSequence(seed: number): Promise<CallRecord[]> {
+/**
+ * Runs the operations that `seed` generates on a new campus. A failure is returned, because a
+ * rejection would end the test while other sequences are still running.
+ */
+export async function runSequence(seed: number): Promise<{ calls: CallRecord[]; error?: Error }> {
   let calls: CallRecord[] = [];
   const property = fc.asyncProperty(fc.gen(), async (generate) => {
     const simulation = await createSimulation(createRandom(generate));
@@ -27,8 +30,8 @@ export async function runSequence(seed: number): Promise<CallRecord[]> {
 
   // No shrinking: each attempt would repeat the whole sequence on the emulator.
   const result = await fc.check(property, { seed, numRuns: 1, unbiased: true, endOnFailure: true });
-  if (result.failed) throw new Error(formatFailure(seed, calls), { cause: result.errorInstance });
-  return calls;
+  if (!result.failed) return { calls };
+  return { calls, error: new Error(formatFailure(seed, calls), { cause: result.errorInstance }) };
 }
 
 async function runOperations(simulation: Simulation): Promise<void> {

@@ -21,11 +21,14 @@ const seeds = Array.from({ length: sequenceCount }, (_, index) => firstSeed + in
 test(
   `the handlers agree with the model over ${operationCount} operations from seed ${firstSeed}`,
   async () => {
-    const calls = (await mapConcurrently(seeds, SEQUENCE_CONCURRENCY, runSequence)).flat();
+    const results = await mapConcurrently(seeds, SEQUENCE_CONCURRENCY, runSequence);
 
+    const failure = results.find(({ error }) => error);
+    if (failure) throw failure.error;
     // Another seed or a shorter run can miss an outcome by chance.
-    if (firstSeed === DEFAULT_SEED && operationCount >= DEFAULT_OPERATION_COUNT)
-      assertCoverage(calls);
+    if (firstSeed === DEFAULT_SEED && operationCount >= DEFAULT_OPERATION_COUNT) {
+      assertCoverage(results.flatMap(({ calls }) => calls));
+    }
   },
   sequenceCount * TIMEOUT_PER_SEQUENCE_MS,
 );
