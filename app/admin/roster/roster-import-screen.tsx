@@ -3,6 +3,8 @@ import { SubmitButton } from '@/src/components/forms/SubmitButton';
 import { RosterFileGuide } from '@/src/components/roster/RosterFileGuide';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
+import { GradientCard } from '@/src/components/ui/GradientCard';
+import { ListSkeleton } from '@/src/components/ui/ListSkeleton';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
 import { useIsOnline } from '@/src/hooks/data/useConnection';
@@ -11,10 +13,19 @@ import type { StackScreenProps } from '../../navigation/stack';
 import { RosterImportFlow } from './roster-import-flow';
 
 export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImport'>) {
-  const { file, picking, templateSharing } = useRosterFile();
+  const { file, isLoadingPreview, picking, templateSharing } = useRosterFile();
   const isOnline = useIsOnline();
   const errorMessage = picking.errorMessage ?? file?.fileError;
 
+  if (isLoadingPreview) {
+    return (
+      <Screen header={<NavigationHeader title="Preview" onBack={navigation.goBack} />}>
+        <GradientCard label="Students to add or change" value={undefined} />
+        <Banner icon="time-outline" message="Checking your file. A big one takes a minute." />
+        <ListSkeleton />
+      </Screen>
+    );
+  }
   if (file?.preview) {
     return (
       <RosterImportFlow

@@ -29,6 +29,7 @@ type PreviewResponse = RosterResponses['previewRosterImport'];
 export function useRosterFile() {
   const { callables, files } = useServices();
   const [file, setFile] = useState<(PreviewResponse & { name: string }) | null>(null);
+  const [isLoadingPreview, setIsLoadingPreview] = useState(false);
 
   async function requestPreview(pickedFile: PickedFile): Promise<PreviewResponse> {
     if (pickedFile.sizeBytes > MAX_ROSTER_FILE_BYTES) {
@@ -41,9 +42,11 @@ export function useRosterFile() {
     const pickedFile = await files.pickFile({ mimeTypes: ROSTER_MIME_TYPES });
     if (!pickedFile) return;
     setFile(null);
-    setFile({ name: pickedFile.name, ...(await requestPreview(pickedFile)) });
+    setIsLoadingPreview(true);
+    const response = await requestPreview(pickedFile).finally(() => setIsLoadingPreview(false));
+    setFile({ name: pickedFile.name, ...response });
   });
   const templateSharing = useAsyncAction(() => files.shareTextFile(TEMPLATE_FILE));
 
-  return { file, picking, templateSharing };
+  return { file, isLoadingPreview, picking, templateSharing };
 }

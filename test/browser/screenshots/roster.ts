@@ -54,7 +54,11 @@ test('import a roster', async ({ page }) => {
   await capture(page, 'admin-roster-refused');
 
   await setNextPickedFile(page, FILE_NAME, formatRosterCsv(STORED_STUDENTS));
+  const releasePreview = await delayRequests(page, 'previewRosterImport');
   await pressControl(page, 'Choose a file');
+  await waitForText(page, 'Checking your file');
+  await capture(page, 'admin-roster-loading');
+  releasePreview();
   await waitForText(page, 'Unchanged 4');
   await capture(page, 'admin-roster-unchanged');
 

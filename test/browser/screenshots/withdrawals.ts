@@ -1,22 +1,10 @@
 import { createAdmin, createMerchant } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
-import { createMerchantWithBankAccount, requestWithdrawal } from '@/test/fixtures/withdrawals';
+import { createSettledBatch, requestWithdrawal } from '@/test/fixtures/withdrawals';
 import { openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
-import { moveToForeground } from '../support/device';
 import { delayRequests, failRequests, setOnline } from '../support/network';
 import { test } from '../support/test';
-
-async function createSettledBatch(campus, admin, merchant) {
-  const paidId = await requestWithdrawal(campus, merchant, 120_000);
-  const failedId = await requestWithdrawal(campus, merchant, 65_050);
-  await campus.call(admin, 'createPayoutBatch');
-  await campus.call(admin, 'markWithdrawalPaid', { withdrawalId: paidId, reference: 'EFT-20418' });
-  await campus.call(admin, 'markWithdrawalFailed', {
-    withdrawalId: failedId,
-    reason: "The account holder's name doesn't match",
-  });
-}
 
 test('bank details and withdrawals', async ({ page }) => {
   const campus = await createCampus({ time: '14:20' });
@@ -82,63 +70,4 @@ test('bank details and withdrawals', async ({ page }) => {
   await setOnline(page, false);
   await waitForText(page, "You're offline");
   await capture(page, 'merchant-withdrawals-offline');
-});
-
-test('payouts', async ({ page }) => {
-  const campus = await createCampus({ time: '09:30' });
-  const admin = await createAdmin(campus);
-  await openApp(page, campus, admin);
-  const restoreRequests = await failRequests(page, 'listPayoutBatches');
-  const releaseRequests = await delayRequests(page, 'listPayoutBatches');
-  await pressControl(page, 'Payouts');
-  await waitForText(page, 'Still to pay');
-  await capture(page, 'admin-payouts-loading');
-  releaseRequests();
-  await waitForText(page, "That didn't load");
-  await capture(page, 'admin-payouts-error');
-  await restoreRequests();
-  await pressControl(page, 'Try again');
-  await waitForText(page, 'No withdrawals yet');
-  await capture(page, 'admin-payouts-empty');
-
-  const merchant = await createMerchantWithBankAccount(campus, { balanceCents: 900_000 });
-  await createSettledBatch(campus, admin, merchant);
-  for (const [shopName, bank, amountCents] of [
-    ['Library Café', 'Capitec', 482_050],
-    ['Green Bowl', 'FNB', 96_000],
-    ["Mama Nomvula's Traditional Kitchen & Bar", 'Standard Bank', 12_345_678],
-  ]) {
-    const shop = await createMerchantWithBankAccount(
-      campus,
-      { shopName, balanceCents: amountCents },
-      { bank },
-    );
-    await requestWithdrawal(campus, shop, amountCents);
-  }
-  await moveToForeground(page);
-  await waitForText(page, 'Waiting for a batch');
-  await waitForText(page, 'Batch 1');
-  await capture(page, 'admin-payouts-waiting');
-  await pressControl(page, 'Create batch');
-  await waitForText(page, 'one bank file');
-  await capture(page, 'admin-payouts-confirm');
-  await pressControl(page, /^Create batch$/);
-  await waitForText(page, 'Share bank file');
-  await capture(page, 'admin-batch-unpaid');
-
-  await pressControl(page, 'Library Café');
-  await page.getByLabel('Bank reference').fill('EFT-20533');
-  await capture(page, 'admin-batch-markpaid');
-  await pressControl(page, 'Mark as paid');
-  await pressControl(page, 'Green Bowl');
-  await pressControl(page, 'Failed');
-  await page.getByLabel('Reason').fill('Account closed');
-  await capture(page, 'admin-batch-markfailed');
-  await pressControl(page, 'Mark as failed');
-  await waitForText(page, '1 of 3');
-  await capture(page, 'admin-batch-partial');
-  await pressControl(page, 'Back');
-  await pressControl(page, 'Batch 1');
-  await waitForText(page, 'This batch is done');
-  await capture(page, 'admin-batch-done');
 });

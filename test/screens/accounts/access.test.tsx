@@ -73,7 +73,9 @@ test('the saved balance shows before Firebase Auth has finished starting', async
 /** Holds Firebase Auth's read of its persisted user until the test has ended. */
 function delayAuthStartup(storage) {
   const { getItem } = storage;
-  const testEnd = new Promise((resolve) => registerCleanup(() => act(async () => resolve())));
+  const testEnd = new Promise((resolve) => {
+    registerCleanup(async () => await act(async () => resolve()));
+  });
   jest.spyOn(storage, 'getItem').mockImplementation(async (key) => {
     if (key.startsWith('firebase:authUser')) await testEnd;
     return getItem(key);
