@@ -21,7 +21,11 @@ export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImpor
     return (
       <Screen header={<NavigationHeader title="Preview" onBack={navigation.goBack} />}>
         <GradientCard label="Students to add or change" value={undefined} />
-        <Banner icon="time-outline" message="Checking your file. A big one takes a minute." />
+        <Banner
+          icon="time-outline"
+          title="Checking your file"
+          message="A big file can take a minute."
+        />
         <ListSkeleton />
       </Screen>
     );

@@ -3,6 +3,7 @@ import { formatDate, type CampusDate } from '@skaftin/domain/campusTime';
 import { formatCount, formatQuantity } from '@skaftin/domain/money';
 import { radius, spacing, textStyles } from '@/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 const MAX_BAR_HEIGHT = 56;
@@ -18,7 +19,19 @@ interface WeekChartProps {
 
 export function WeekChart({ bars, noun }: WeekChartProps) {
   const { colors } = useTheme();
-  const maxCount = Math.max(1, ...bars.map(({ count }) => count));
+  const maxCount = Math.max(0, ...bars.map(({ count }) => count));
+
+  if (maxCount === 0) {
+    return (
+      <ListRow
+        isFlush
+        icon="bar-chart-outline"
+        tone="neutral"
+        title={`No ${noun}s`}
+        caption="In the last seven days"
+      />
+    );
+  }
 
   return (
     <View style={styles.chart}>
