@@ -33,6 +33,8 @@ export async function capture(page: Page, name: string) {
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}-${suffix}.png`),
       animations: 'disabled',
+      // A phone draws no focus outline.
+      style: ':focus { outline: none !important; }',
     });
   }
   await releaseTimeouts(page);

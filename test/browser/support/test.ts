@@ -4,6 +4,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { openApp } from './app';
 import { monitorErrors } from './errorMonitor';
+import { preserveMediaQueryEvents } from './mediaQueries';
 import { launchPhone } from './phone';
 import { installTimeoutGate } from './timeoutGate';
 
@@ -19,6 +20,7 @@ export const test = baseTest.extend({
   async context({ context, browserErrors }, runTest) {
     await monitorErrors(context, browserErrors);
     await context.addInitScript(installTimeoutGate);
+    await context.addInitScript(preserveMediaQueryEvents);
     await runTest(context);
   },
 
