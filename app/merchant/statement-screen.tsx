@@ -1,4 +1,5 @@
 import { formatDate, getFirstDate } from '@skaftin/domain/campusTime';
+import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { DetailList } from '@/src/components/ui/DetailList';
@@ -8,13 +9,13 @@ import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
 import { Screen } from '@/src/components/ui/Screen';
 import { SectionTitle } from '@/src/components/ui/SectionTitle';
 import { SelectField } from '@/src/components/ui/SelectField';
-import { useMerchant } from '@/src/hooks/merchant/useMerchant';
+import { useIsOnline } from '@/src/hooks/data/useConnection';
 import { useStatement } from '@/src/hooks/merchant/useStatement';
 import type { StackScreenProps } from '../navigation/stack';
 
 export function StatementScreen({ navigation }: StackScreenProps<'Statement'>) {
-  const { shopName } = useMerchant();
   const { availableMonths, month, setMonth, startDate, endDate, sharing } = useStatement();
+  const isOnline = useIsOnline();
   const monthOptions = availableMonths.map((value) => ({
     value,
     label: formatDate(getFirstDate(value), 'MMMM yyyy'),
@@ -37,6 +38,7 @@ export function StatementScreen({ navigation }: StackScreenProps<'Statement'>) {
       header={<NavigationHeader title="Monthly statement" onBack={navigation.goBack} />}
       footer={footer}
     >
+      {!isOnline && !sharing.errorMessage && <OfflineBanner />}
       <SelectField
         label="Month"
         icon="calendar-outline"
@@ -47,7 +49,6 @@ export function StatementScreen({ navigation }: StackScreenProps<'Statement'>) {
       />
       <DetailList
         items={[
-          { label: 'Shop', value: shopName },
           { label: 'From', value: formatDate(startDate, 'd MMM yyyy') },
           { label: 'To', value: formatDate(endDate, 'd MMM yyyy') },
           { label: 'File', value: 'CSV spreadsheet' },

@@ -3,6 +3,7 @@ import { getUnspentCents, isBeforeCutoff } from '@skaftin/domain/vouchers';
 import { CARD_VOUCHER_TITLES } from '@/src/components/cards/cardVoucherLabels';
 import { CardVoucherResult } from '@/src/components/cards/CardVoucherResult';
 import { CardVoucherSummary } from '@/src/components/cards/CardVoucherSummary';
+import { OfflineBanner } from '@/src/components/connection/OfflineBanner';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { NavigationHeader } from '@/src/components/ui/NavigationHeader';
@@ -10,6 +11,7 @@ import { Screen } from '@/src/components/ui/Screen';
 import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
 import { useResidences } from '@/src/hooks/campus/useCampusLists';
+import { useIsOnline } from '@/src/hooks/data/useConnection';
 import { useCardVoucherConfirmation } from '@/src/hooks/vouchers/useCardVoucher';
 import { getRefusalMessage } from '@/src/messages/errorMessages';
 import type { StackScreenProps } from '../navigation/stack';
@@ -23,6 +25,7 @@ export function ConfirmCardVoucherScreen({
   const { time } = useCampusDateTime();
   const residence = useResidences().data?.find(({ id }) => id === preview.residenceId);
   const confirmation = useCardVoucherConfirmation(action, student);
+  const isOnline = useIsOnline();
   const isIssue = action === 'issue';
   const refusalCode = isIssue ? preview.issueRefusalCode : preview.cancelRefusalCode;
   const amount = formatAmount(
@@ -75,6 +78,7 @@ export function ConfirmCardVoucherScreen({
       header={<NavigationHeader title={CARD_VOUCHER_TITLES[action]} onBack={navigation.goBack} />}
       footer={footer}
     >
+      {!isOnline && !confirmation.errorMessage && <OfflineBanner />}
       <CardVoucherSummary preview={preview} residenceName={residence?.name} />
     </Screen>
   );

@@ -105,4 +105,8 @@ test('scanner voucher: cancel by student number', async ({ page }) => {
   await pressControl(page, 'Find student');
   await waitForText(page, 'will leave');
   await capture(page, 'scanner-voucher-cancel');
+
+  await setOnline(page, false);
+  await waitForText(page, "You're offline");
+  await capture(page, 'scanner-voucher-offline');
 });

@@ -1,6 +1,6 @@
 import { createAdmin, createMerchant } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
-import { createSettledBatch, requestWithdrawal } from '@/test/fixtures/withdrawals';
+import { createSettledBatch } from '@/test/fixtures/withdrawals';
 import { openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
 import { delayRequests, failRequests, setOnline } from '../support/network';

@@ -34,6 +34,7 @@ test('Back from a receipt opens Home, also after an earlier payment', async () =
   await pressHardwareBack();
 
   expect(await screen.findByText('Wallet balance')).toBeOnTheScreen();
+  expect(screen.queryByText('Paid to Kota Corner', { includeHiddenElements: true })).toBeNull();
   expect(phone.device.isCameraMounted()).toBe(false);
 });
 
@@ -59,6 +60,7 @@ test('Back from a sent charge opens Home', async () => {
   await pressHardwareBack();
 
   expect(await screen.findByText('Wallet balance')).toBeOnTheScreen();
+  expect(screen.queryByText('Waiting for Lerato M.', { includeHiddenElements: true })).toBeNull();
 });
 
 test('Back from a completed refund opens Home', async () => {
@@ -75,6 +77,7 @@ test('Back from a completed refund opens Home', async () => {
   await pressHardwareBack();
 
   expect(await screen.findByText('Wallet balance')).toBeOnTheScreen();
+  expect(screen.queryByText('Refunded to Lerato M.', { includeHiddenElements: true })).toBeNull();
 });
 
 test('Back from a completed withdrawal opens Home', async () => {
@@ -89,4 +92,5 @@ test('Back from a completed withdrawal opens Home', async () => {
   await pressHardwareBack();
 
   expect(await screen.findByText('Wallet balance')).toBeOnTheScreen();
+  expect(screen.queryByText('Withdrawal requested', { includeHiddenElements: true })).toBeNull();
 });
