@@ -1,6 +1,7 @@
 import { DAY_MS } from '@skaftin/domain/campusTime';
 import { Timestamp } from 'firebase-admin/firestore';
 import { awaitAllTasks } from '../awaitAllTasks';
+import { deleteSubjectRecords } from '../calls/idempotency';
 import { updateDocuments } from '../database/pagedQueries';
 import { readQuery } from '../database/readDocuments';
 import type { Dependencies } from '../dependencies';
@@ -25,6 +26,8 @@ export async function completeDeletion(
     });
     await payoutProvider.removeBeneficiaries(userId);
   }
+  // After the payments, because a response can copy `studentName` until it is removed there.
+  await deleteSubjectRecords(db, userId);
   await auth.deleteUser(userId).catch(ignoreUserNotFound);
 
   const deleteAt = Timestamp.fromMillis(clock.getNow() + COMPLETED_RECORD_TTL_MS);

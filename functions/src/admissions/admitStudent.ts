@@ -24,6 +24,7 @@ export const admitStudent = defineMutation({
     requireUnexpiredToken(token, mutation.now, { studentName: documents.profile?.fullName });
     return grantAdmission(mutation, 'qr', documents);
   },
+  getSubjectId: (_response, { token }) => token?.userId ?? null,
 });
 
 export const admitStudentByCard = defineMutation({
@@ -41,4 +42,5 @@ export const admitStudentByCard = defineMutation({
     const references = getAdmissionReferences(mutation, requireStudentId(student, lookup));
     return grantAdmission(mutation, student.method, await readDocuments(mutation, references));
   },
+  getSubjectId: (_response, { lookup }) => lookup?.userId ?? null,
 });

@@ -22,6 +22,8 @@ interface MutationDefinition<Name extends MutationName, Batch extends References
     mutation: Mutation<CallableRequest<Name>>,
     documents: Documents<Batch>,
   ): CallableResponse<Name> | Promise<CallableResponse<Name>>;
+  /** The user whose personal details the response holds. Deleting them deletes its stored copy. */
+  getSubjectId?(response: CallableResponse<Name>, documents: Documents<Batch>): string | null;
 }
 
 /**
@@ -31,24 +33,30 @@ interface MutationDefinition<Name extends MutationName, Batch extends References
 export function defineMutation<Name extends MutationName, Batch extends References>(
   definition: MutationDefinition<Name, Batch>,
 ): Handler<Name> {
+  return async (dependencies, identity, data) =>
+    runMutation(await createCall(definition.name, dependencies, identity, data), definition);
+}
+
+/** The transaction of `defineMutation`, for a callable that has work to do before it. */
+export function runMutation<Name extends MutationName, Batch extends References>(
+  call: Call<CallableRequest<Name>>,
+  definition: MutationDefinition<Name, Batch>,
+): Promise<CallableResponse<Name>> {
   const { name, roles } = definition;
+  const { db, callerId, request } = call;
+  const recordReference = getIdempotencyReference(call, name, request.idempotencyKey);
+  const commonReferences = { caller: db.users.doc(callerId), idempotencyRecord: recordReference };
 
-  return async (dependencies, identity, data) => {
-    const call = await createCall(name, dependencies, identity, data);
-    const { db, callerId, request } = call;
-    const recordReference = getIdempotencyReference(call, name, request.idempotencyKey);
-    const commonReferences = { caller: db.users.doc(callerId), idempotencyRecord: recordReference };
+  return db.firestore.runTransaction(async (transaction) => {
+    const references = definition.getReferences(call);
+    const documents = await readDocuments({ db, transaction }, commonReferences, references);
+    const common: Documents<typeof commonReferences> = documents;
+    const caller = authoriseCaller(common.caller, roles);
+    if (common.idempotencyRecord) return replayResponse(common.idempotencyRecord, request);
 
-    return db.firestore.runTransaction(async (transaction) => {
-      const references = definition.getReferences(call);
-      const documents = await readDocuments({ db, transaction }, commonReferences, references);
-      const common: Documents<typeof commonReferences> = documents;
-      const caller = authoriseCaller(common.caller, roles);
-      if (common.idempotencyRecord) return replayResponse(common.idempotencyRecord, request);
-
-      const response = await definition.apply({ ...call, transaction, caller }, documents);
-      transaction.create(recordReference, createCompletedRecord(call, response));
-      return response;
-    });
-  };
+    const response = await definition.apply({ ...call, transaction, caller }, documents);
+    const subjectId = definition.getSubjectId?.(response, documents) ?? null;
+    transaction.create(recordReference, createCompletedRecord(call, response, subjectId));
+    return response;
+  });
 }

@@ -4,13 +4,21 @@ import { DAY_MS, type EpochMs } from '@skaftin/domain/campusTime';
 import { RefusalError } from '@skaftin/domain/refusals';
 import stringify from 'fast-json-stable-stringify';
 import { Timestamp } from 'firebase-admin/firestore';
-import { getCollection, type Expiring } from '../database/database';
+import { getCollection, type Database, type Expiring } from '../database/database';
+import { deleteDocuments } from '../database/pagedQueries';
 import type { Call } from './call';
 
-export const IDEMPOTENCY_RECORD_TTL_MS = 30 * DAY_MS;
+const IDEMPOTENCY_RECORD_TTL_MS = 30 * DAY_MS;
 
-export type IdempotencyRecord<Response> = Expiring &
-  ({ status: 'completed'; requestHash: string; response: Response } | { status: 'voided' });
+interface CompletedRecord<Response> {
+  status: 'completed';
+  requestHash: string;
+  response: Response;
+  /** The user whose personal details `response` holds. */
+  subjectId: string | null;
+}
+
+type IdempotencyRecord<Response> = Expiring & (CompletedRecord<Response> | { status: 'voided' });
 
 /**
  * The id is a hash, so `idempotencyKey` is stored nowhere. That makes it a secret salt for
@@ -21,21 +29,20 @@ export function getIdempotencyReference<Name extends MutationName>(
   name: Name,
   idempotencyKey: string,
 ) {
-  const records = getCollection<IdempotencyRecord<CallableResponse<Name>>>(
-    db.firestore,
-    'idempotencyRecords',
-  );
+  const records = getRecordCollection<CallableResponse<Name>>(db);
   return records.doc(hashValue([callerId, name, idempotencyKey]));
 }
 
 export function createCompletedRecord<Response>(
   { request, now }: Call,
   response: Response,
+  subjectId: string | null,
 ): IdempotencyRecord<Response> {
   return {
     status: 'completed',
     requestHash: hashValue(request),
     response,
+    subjectId,
     deleteAt: getDeleteAt(now),
   };
 }
@@ -59,6 +66,14 @@ export function replayResponse<Response>(
     throw new RefusalError('idempotency_key_reused', 'idempotencyKey was used with other fields');
   }
   return record.response;
+}
+
+export function deleteSubjectRecords(db: Database, subjectId: string): Promise<void> {
+  return deleteDocuments(getRecordCollection(db).where('subjectId', '==', subjectId));
+}
+
+function getRecordCollection<Response>(db: Database) {
+  return getCollection<IdempotencyRecord<Response>>(db.firestore, 'idempotencyRecords');
 }
 
 function getDeleteAt(now: EpochMs): Timestamp {

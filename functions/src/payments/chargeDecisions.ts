@@ -46,6 +46,7 @@ export const approvePayment = defineMutation({
     }
     return settlePayment(mutation, charge, documents);
   },
+  getSubjectId: ({ payment }) => payment.studentId,
 });
 
 export const declinePayment = defineMutation({
@@ -53,6 +54,7 @@ export const declinePayment = defineMutation({
   roles: ['student'],
   getReferences: getChargeReferences,
   apply: (mutation, { payment }) => endUnpaidCharge(mutation, payment, DECLINED_BY_STUDENT),
+  getSubjectId: ({ payment }) => payment.studentId,
 });
 
 export const cancelCharge = defineMutation({
@@ -60,6 +62,7 @@ export const cancelCharge = defineMutation({
   roles: ['merchant'],
   getReferences: getChargeReferences,
   apply: (mutation, { payment }) => endUnpaidCharge(mutation, payment, CANCELLED),
+  getSubjectId: ({ payment }) => payment.studentId,
 });
 
 function getChargeReferences({ db, request }: Call<{ paymentId: string }>) {

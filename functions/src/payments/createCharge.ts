@@ -52,4 +52,5 @@ export const createCharge = defineMutation({
     transaction.create(db.payments.doc(payment.id), payment);
     return { payment };
   },
+  getSubjectId: ({ payment }) => payment.studentId,
 });

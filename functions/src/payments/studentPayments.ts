@@ -39,6 +39,7 @@ export const createPayment = defineMutation({
     );
     return settlePayment(mutation, payment, documents);
   },
+  getSubjectId: ({ payment }) => payment.studentId,
 });
 
 export const resolvePaymentOutcome = defineQuery({

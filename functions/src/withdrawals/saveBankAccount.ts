@@ -1,6 +1,8 @@
+import type { CallableRequest } from '@skaftin/domain/callables';
 import { RefusalError } from '@skaftin/domain/refusals';
 import { requireRecentSignIn } from '../calls/authorisation';
-import { defineMutation } from '../calls/defineMutation';
+import type { Call } from '../calls/call';
+import { runMutation } from '../calls/defineMutation';
 import { defineQuery } from '../calls/defineQuery';
 import { getIdempotencyReference, replayResponse } from '../calls/idempotency';
 import { readDocuments } from '../database/readDocuments';
@@ -23,9 +25,8 @@ export const saveBankAccount = defineQuery({
     if (currentAccount) requireRecentSignIn(identity);
 
     const beneficiaryId = await payoutProvider.registerBeneficiary(callerId, details);
-    const storeBankAccount = defineStoreMutation(beneficiaryId);
     try {
-      return await storeBankAccount(call, identity, request);
+      return await storeBankAccount(call, beneficiaryId);
     } catch (error) {
       // The account was deleted during the provider call, which its clean-up may have preceded.
       if (error instanceof RefusalError && error.code === 'not_registered') {
@@ -36,8 +37,11 @@ export const saveBankAccount = defineQuery({
   },
 });
 
-function defineStoreMutation(providerBeneficiaryId: string) {
-  return defineMutation({
+function storeBankAccount(
+  call: Call<CallableRequest<'saveBankAccount'>>,
+  providerBeneficiaryId: string,
+) {
+  return runMutation(call, {
     name: 'saveBankAccount',
     roles: ['merchant'],
     getReferences: ({ db, callerId }) => ({ currentAccount: db.bankAccounts.doc(callerId) }),
@@ -54,5 +58,6 @@ function defineStoreMutation(providerBeneficiaryId: string) {
       });
       return { accountLast4, providerBeneficiaryId };
     },
+    getSubjectId: () => call.callerId,
   });
 }
