@@ -1,10 +1,11 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import type { AdjustableClock } from './manualClock';
 
 export function getClockFilePath(projectId: string): string {
-  return join(process.env.EMULATOR_CLOCK_DIRECTORY ?? join(tmpdir(), 'skaftin-clocks'), projectId);
+  const directory = process.env.EMULATOR_CLOCK_DIRECTORY;
+  if (!directory) throw new Error('EMULATOR_CLOCK_DIRECTORY must be set; see "npm run emulators"');
+  return join(directory, projectId);
 }
 
 /** A running clock whose offset is stored in `filePath`, so that emulator processes share it. */
