@@ -7,6 +7,9 @@ import { createCall, type Call } from './call';
 import type { Handler } from './handler';
 import { createCompletedRecord, getIdempotencyReference, replayResponse } from './idempotency';
 
+// With the default of 5, twenty simultaneous debits of one wallet can use up a call's attempts.
+const TRANSACTION_OPTIONS = { maxAttempts: 10 };
+
 /** An authorised call inside its transaction. */
 export interface Mutation<Request = unknown> extends Call<Request>, TransactionContext {
   caller: User;

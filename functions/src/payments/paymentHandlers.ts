@@ -1,4 +1,3 @@
-import { queueByCaller } from '../calls/queueByCaller';
 import { approvePayment, cancelCharge, declinePayment } from './chargeDecisions';
 import { createCharge } from './createCharge';
 import { getMerchant } from './merchants';
@@ -6,10 +5,10 @@ import { createPayment, resolvePaymentOutcome } from './studentPayments';
 
 export const paymentHandlers = {
   getMerchant,
-  createPayment: queueByCaller(createPayment),
+  createPayment,
   resolvePaymentOutcome,
   createCharge,
   cancelCharge,
-  approvePayment: queueByCaller(approvePayment),
+  approvePayment,
   declinePayment,
 };

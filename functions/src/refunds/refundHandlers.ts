@@ -1,4 +1,3 @@
-import { queueByCaller } from '../calls/queueByCaller';
 import { refundPayment } from './refundPayment';
 
-export const refundHandlers = { refundPayment: queueByCaller(refundPayment) };
+export const refundHandlers = { refundPayment };

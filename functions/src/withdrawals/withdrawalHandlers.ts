@@ -1,4 +1,3 @@
-import { queueByCaller } from '../calls/queueByCaller';
 import { createPayoutBatch } from './createPayoutBatch';
 import { exportPayoutBatch } from './exportPayoutBatch';
 import { markWithdrawalFailed, markWithdrawalPaid } from './markWithdrawal';
@@ -13,7 +12,7 @@ import { saveBankAccount } from './saveBankAccount';
 
 export const withdrawalHandlers = {
   saveBankAccount,
-  requestWithdrawal: queueByCaller(requestWithdrawal),
+  requestWithdrawal,
   getPayoutSummary,
   previewPayoutBatch,
   createPayoutBatch,
