@@ -1,25 +1,16 @@
 import { useState } from 'react';
-import { useServices } from '@/src/contexts/ServicesContext';
-import { refreshData } from '@/src/store/connectionThunks';
-import { useAppDispatch } from '@/src/store/store';
 import { useAsyncAction } from '../data/useAsyncAction';
-import { useSavedValue } from '../data/useSavedValue';
-import { useUserId } from '../session/useUserId';
+import { useUserReload } from './useUserReload';
 
 /** Reads the account's status from the server. A new status changes the route. */
 export function useActivationCheck() {
-  const { users } = useServices();
-  const dispatch = useAppDispatch();
-  const userId = useUserId();
-  const [, setUser] = useSavedValue('user');
+  const reloadUser = useUserReload();
   const [isStillPending, setIsStillPending] = useState(false);
 
   const check = useAsyncAction(async () => {
     setIsStillPending(false);
-    await dispatch(refreshData());
-    const user = await users.fetchUser(userId);
-    setUser(user);
-    setIsStillPending(user?.status === 'pending');
+    const { status } = await reloadUser();
+    setIsStillPending(status === 'pending');
   });
   return { ...check, isStillPending };
 }

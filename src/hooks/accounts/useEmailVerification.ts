@@ -6,6 +6,7 @@ import { isAuthRefusal } from '@/src/services/authErrors';
 import { useAsyncAction } from '../data/useAsyncAction';
 import { useRefreshCount } from '../data/useConnection';
 import { useSavedValue } from '../data/useSavedValue';
+import { useUserReload } from './useUserReload';
 
 const RESEND_INTERVAL_MS = MINUTE_MS;
 
@@ -13,6 +14,7 @@ const RESEND_INTERVAL_MS = MINUTE_MS;
 export function useEmailVerification() {
   const { auth, callables } = useServices();
   const refreshCount = useRefreshCount();
+  const reloadUser = useUserReload();
   const [resendAt, setResendAt] = useSavedValue('verificationResendAt');
 
   async function confirmIfVerified(): Promise<boolean> {
@@ -22,7 +24,7 @@ export function useEmailVerification() {
   }
 
   const check = useAsyncAction(async () => {
-    if (await confirmIfVerified()) return;
+    if (await confirmIfVerified()) return reloadUser();
     throw new RefusalError('email_unverified', 'emailVerified is false after reload');
   });
 

@@ -3,6 +3,7 @@ import type { AccountDetails } from '@skaftin/domain/callables/accounts';
 import { useServices } from '@/src/contexts/ServicesContext';
 import { useAsyncAction } from '../data/useAsyncAction';
 import { useRegistrationDraft } from './useRegistrationDraft';
+import { useUserReload } from './useUserReload';
 
 /** Creates the `users` document of the signed-in login, at once when there is a draft. */
 export function useFinishRegistration() {
@@ -10,14 +11,15 @@ export function useFinishRegistration() {
   const draft = useRegistrationDraft();
   const [isSubmittingDraft, setIsSubmittingDraft] = useState(draft !== null);
   const [email, setEmail] = useState<string | null>(null);
-  const registration = useAsyncAction((details: AccountDetails) =>
-    callables.call('registerAccount', details),
-  );
+  const reloadUser = useUserReload();
+  const registration = useAsyncAction(async (details: AccountDetails) => {
+    await callables.call('registerAccount', details);
+    await reloadUser();
+  });
 
   const submitDraft = useEffectEvent(() => {
     if (!draft) return;
-    // After a success, the progress view stays until the `users` listener replaces the screen.
-    registration.run(draft).then(({ isSuccess }) => setIsSubmittingDraft(isSuccess));
+    registration.run(draft).then(() => setIsSubmittingDraft(false));
   });
   useEffect(() => submitDraft(), []);
   useEffect(() => auth.subscribeToEmail(setEmail), [auth]);

@@ -111,6 +111,7 @@ test('home and the monthly report', async ({ page }) => {
   await pressControl(page, 'Back');
   await setOnline(page, false);
   await waitForText(page, 'last updated');
+  await page.getByText('Vouchers today').evaluate((label) => label.scrollIntoView(false));
   await capture(page, 'admin-home-offline');
 });
 

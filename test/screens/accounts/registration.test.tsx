@@ -78,6 +78,16 @@ test('a retry continues with the login that a lost response had created', async 
   expect(await screen.findByText(LINK_SENT)).toBeOnTheScreen();
 });
 
+test('Verify Email opens although the users listener has stalled', async () => {
+  const phone = await launchApp(campus);
+  jest.spyOn(phone.services.users, 'subscribeToUser').mockReturnValue(() => undefined);
+  await fillStudentRegistration(createEmail());
+
+  await pressButton('Create account');
+
+  expect(await screen.findByText(LINK_SENT)).toBeOnTheScreen();
+});
+
 test('an interrupted registration resumes at the next sign-in', async () => {
   const login = await createLogin(campus, { emailVerified: false });
   await launchApp(campus, { account: login });

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefusalError } from '@skaftin/domain/refusals';
 import { ConnectionError } from '@/src/services/connectionError';
-import { createStudent } from '@/test/fixtures/accounts';
+import { createEmail, createStudent } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
 import { getEmailLinks, openVerificationLink } from '@/test/fixtures/registration';
-import { submitSignIn } from '@/test/support/accountForms';
+import { fillStudentRegistration, submitSignIn } from '@/test/support/accountForms';
 import { pressButton } from '@/test/support/interactions';
 import { launchApp } from '@/test/support/launchApp';
 
@@ -67,6 +67,20 @@ test("a failed send stays marked as not sent after I've verified", async () => {
 
   await screen.findByText(/^Not verified yet/);
   expect(screen.getByText('Link not sent')).toBeOnTheScreen();
+});
+
+test("I've verified opens Home although the users listener has stalled", async () => {
+  const email = createEmail();
+  const phone = await launchApp(campus);
+  jest.spyOn(phone.services.users, 'subscribeToUser').mockReturnValue(() => undefined);
+  await fillStudentRegistration(email);
+  await pressButton('Create account');
+  await screen.findByText(LINK_SENT);
+  await openVerificationLink(email);
+
+  await pressButton("I've verified");
+
+  expect(await screen.findByText('Hi, Lerato')).toBeOnTheScreen();
 });
 
 test('returning to the app after opening the link opens Home', async () => {
