@@ -69,10 +69,15 @@ test('merchant home, refund and tools', async ({ page }) => {
   await capture(page, 'merchant-home-tools');
   await pressControl(page, 'Monthly statement');
   await waitForText(page, 'Share statement');
-  await capture(page, 'merchant-statement-default');
+  await capture(page, 'merchant-statement-offline');
   await pressControl(page, 'Share statement');
   await waitForText(page, 'No connection');
-  await capture(page, 'merchant-statement-offline');
+  await capture(page, 'merchant-statement-error');
+  await pressControl(page, 'Back');
+  await setOnline(page, true);
+  await pressControl(page, 'Monthly statement');
+  await waitForText(page, 'Share statement');
+  await capture(page, 'merchant-statement-default');
 });
 
 test('merchant home with a long name and a large amount', async ({ page }) => {
