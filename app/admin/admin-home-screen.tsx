@@ -12,7 +12,7 @@ import { useUser } from '@/src/hooks/session/useUser';
 import type { TabScreenProps } from '../navigation/tabs';
 import { PendingAccountsSection } from './activation/pending-accounts-section';
 import { FinanceSection } from './finance-section';
-import { RefreshBanner } from './refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 import { SectionPlaceholder } from './section-placeholder';
 import { SetupSection } from './setup-section';
 

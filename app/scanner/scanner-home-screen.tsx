@@ -40,10 +40,6 @@ export function ScannerHomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const pullToRefresh = usePullToRefresh();
   const canCancel = isBeforeCutoff(settings, time);
 
-  function handleScanEntry() {
-    if (residence) navigation.navigate('ScanEntry', { residenceId: residence.id, meal });
-  }
-
   return (
     <Screen
       testID="scanner-home"
@@ -69,25 +65,28 @@ export function ScannerHomeScreen({ navigation }: TabScreenProps<'Home'>) {
           />
         )}
       </QueryState>
-      <MealSelector
-        mealWindows={mealWindows}
-        today={date}
-        selectedMeal={meal}
-        onSelect={selectMeal}
-      />
-      <AdmissionCountsCard
-        counts={counts.data}
-        lastUpdatedText={lastUpdatedText}
-        missingReason={residence ? counts.errorMessage : 'Choose your dining hall first.'}
-      >
-        <Button
-          label="Scan entry"
-          icon="scan-outline"
-          variant="onGradient"
-          isDisabled={!residence}
-          onPress={handleScanEntry}
-        />
-      </AdmissionCountsCard>
+      {residence && (
+        <>
+          <MealSelector
+            mealWindows={mealWindows}
+            today={date}
+            selectedMeal={meal}
+            onSelect={selectMeal}
+          />
+          <AdmissionCountsCard
+            counts={counts.data}
+            lastUpdatedText={lastUpdatedText}
+            missingReason={counts.errorMessage}
+          >
+            <Button
+              label="Scan entry"
+              icon="scan-outline"
+              variant="onGradient"
+              onPress={() => navigation.navigate('ScanEntry', { residenceId: residence.id, meal })}
+            />
+          </AdmissionCountsCard>
+        </>
+      )}
       <SectionTitle title="Lunch vouchers" />
       <ListGroup>
         <ListRow

@@ -6,7 +6,7 @@ import { useAutoRefresh } from '@/src/hooks/admin/useAutoRefresh';
 import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { usePullToRefresh } from '@/src/hooks/data/useConnection';
 import type { StackScreenProps } from '../../navigation/stack';
-import { RefreshBanner } from '../refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 import { EMPTY_MESSAGE, EMPTY_TITLE, PendingAccountList } from './pending-account-list';
 
 export function PendingAccountsScreen({ navigation }: StackScreenProps<'PendingAccounts'>) {

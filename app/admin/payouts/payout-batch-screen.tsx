@@ -15,7 +15,7 @@ import { usePullToRefresh } from '@/src/hooks/data/useConnection';
 import { useCsvExport } from '@/src/hooks/data/useCsvExport';
 import { useSettlement } from '@/src/hooks/payouts/useSettlement';
 import type { StackScreenProps } from '../../navigation/stack';
-import { RefreshBanner } from '../refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 
 export function PayoutBatchScreen({ navigation, route }: StackScreenProps<'PayoutBatch'>) {
   const { batchId } = route.params;

@@ -14,7 +14,7 @@ import { useBatchCreation } from '@/src/hooks/payouts/useBatchCreation';
 import { usePayouts } from '@/src/hooks/payouts/usePayouts';
 import type { StackScreenProps } from '../../navigation/stack';
 import { PagedList } from '../paged-list';
-import { RefreshBanner } from '../refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 
 export function PayoutsScreen({ navigation }: StackScreenProps<'Payouts'>) {
   const openBatch = (batchId: string) => navigation.navigate('PayoutBatch', { batchId });

@@ -6,7 +6,7 @@ import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCallablePages } from '@/src/hooks/data/useCallablePages';
 import type { StackScreenProps } from '../../navigation/stack';
 import { PagedList } from '../paged-list';
-import { RefreshBanner } from '../refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 
 export function AuditLogScreen({ navigation }: StackScreenProps<'AuditLog'>) {
   const entries = useCallablePages('listAuditEvents', {});

@@ -14,7 +14,7 @@ import { useCallableMutation } from '@/src/hooks/data/useCallableMutation';
 import { usePeopleSearch } from '@/src/hooks/people/usePeopleSearch';
 import type { StackScreenProps } from '../../navigation/stack';
 import { PagedList } from '../paged-list';
-import { RefreshBanner } from '../refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 
 /** What to search for, by the side of the link that the admin started from. */
 const SEARCHES = {

@@ -12,7 +12,7 @@ import { Text } from '@/src/components/ui/Text';
 import { usePeopleSearch } from '@/src/hooks/people/usePeopleSearch';
 import type { TabScreenProps } from '../../navigation/tabs';
 import { PagedList } from '../paged-list';
-import { RefreshBanner } from '../refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 
 export function PeopleScreen({ navigation }: TabScreenProps<'People'>) {
   const [filter, setFilter] = useState<PeopleFilter>('all');

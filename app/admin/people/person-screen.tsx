@@ -17,7 +17,7 @@ import { useResidences } from '@/src/hooks/campus/useCampusLists';
 import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { usePullToRefresh } from '@/src/hooks/data/useConnection';
 import type { StackScreenProps } from '../../navigation/stack';
-import { RefreshBanner } from '../refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 import { PersonActions } from './person-actions';
 
 const LINK_NOTICES: Partial<Record<PersonSummary['status'], { message: string; label: string }>> = {

@@ -6,7 +6,7 @@ import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { usePullToRefresh } from '@/src/hooks/data/useConnection';
 import type { StackScreenProps } from '../../navigation/stack';
-import { RefreshBanner } from '../refresh-banner';
+import { RefreshBanner } from '@/app/refresh-banner';
 
 export function ReconciliationScreen({ navigation }: StackScreenProps<'Reconciliation'>) {
   const { timezone } = useCampus().settings;

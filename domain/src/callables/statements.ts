@@ -8,9 +8,22 @@ export type StatementRefusalCode = 'statement_too_large';
 export const MAX_STATEMENT_ENTRY_COUNT = 100_000;
 
 export const statementRequestSchemas = {
+  getStatementSummary: object({ month: campusMonthSchema }),
   exportStatement: object({ month: campusMonthSchema }),
 };
 
+/** Movements are signed as in the ledger, so a debit is negative. */
+export interface StatementSummary {
+  openingCents: number;
+  paymentCount: number;
+  paymentCents: number;
+  refundCents: number;
+  /** Net of reversals. */
+  withdrawalCents: number;
+  closingCents: number;
+}
+
 export interface StatementResponses {
+  getStatementSummary: StatementSummary;
   exportStatement: CsvFile;
 }

@@ -1,3 +1,4 @@
 import { exportStatement } from './exportStatement';
+import { getStatementSummary } from './getStatementSummary';
 
-export const statementHandlers = { exportStatement };
+export const statementHandlers = { getStatementSummary, exportStatement };

@@ -1,5 +1,5 @@
 import { MAX_STATEMENT_ENTRY_COUNT } from '@skaftin/domain/callables/statements';
-import type { HistoryEntry, LedgerEntry } from '@skaftin/domain/ledger';
+import type { HistoryEntry, LedgerEntry, LedgerEntryKind } from '@skaftin/domain/ledger';
 import { RefusalError } from '@skaftin/domain/refusals';
 import { AggregateField } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
@@ -22,6 +22,18 @@ export async function readOpeningBalanceCents(
     .aggregate({ balanceCents: AggregateField.sum('amountCents') })
     .get();
   return snapshot.data().balanceCents;
+}
+
+export async function readEntryTotals(
+  db: Database,
+  period: StatementPeriod,
+  kinds: LedgerEntryKind[],
+) {
+  const snapshot = await queryPeriodEntries(db, period)
+    .where('kind', 'in', kinds)
+    .aggregate({ entryCount: AggregateField.count(), sumCents: AggregateField.sum('amountCents') })
+    .get();
+  return snapshot.data();
 }
 
 export async function assertWithinEntryLimit(db: Database, period: StatementPeriod): Promise<void> {

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import type { Residence } from '@skaftin/domain/campus';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SelectSheet } from '../ui/SelectSheet';
@@ -12,16 +14,29 @@ interface ResidencePickerProps {
 
 export function ResidencePicker({ residences, selectedResidence, onSelect }: ResidencePickerProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const handleOpen = () => setIsOpen(true);
+
   return (
     <>
-      <ListGroup>
-        <ListRow
-          icon="business-outline"
-          title={selectedResidence?.name ?? 'Choose your dining hall'}
-          caption={selectedResidence ? 'Change dining hall' : "Where you're scanning"}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListGroup>
+      {selectedResidence ? (
+        <ListGroup>
+          <ListRow
+            icon="business-outline"
+            title={selectedResidence.name}
+            caption="Change dining hall"
+            onPress={handleOpen}
+          />
+        </ListGroup>
+      ) : (
+        <Card>
+          <EmptyState
+            icon="business-outline"
+            title="Start your shift"
+            message="Tell us where you're scanning. This phone will remember it."
+            action={{ label: 'Choose your dining hall', variant: 'primary', onPress: handleOpen }}
+          />
+        </Card>
+      )}
       <SelectSheet
         isVisible={isOpen}
         title="Where are you scanning?"

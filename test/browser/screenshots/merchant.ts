@@ -4,7 +4,7 @@ import { payMerchant } from '@/test/fixtures/payments';
 import { openApp, pressControl, waitForText } from '../support/app';
 import { capture } from '../support/capture';
 import { openLoadingHome } from '../support/loadingHome';
-import { setOnline } from '../support/network';
+import { delayRequests, setOnline } from '../support/network';
 import { test } from '../support/test';
 
 async function receivePayment(campus, merchant, name, amountCents) {
@@ -68,16 +68,18 @@ test('merchant home, refund and tools', async ({ page }) => {
   await pressControl(page, 'Payment sound');
   await capture(page, 'merchant-home-tools');
   await pressControl(page, 'Monthly statement');
-  await waitForText(page, 'Share statement');
-  await capture(page, 'merchant-statement-offline');
-  await pressControl(page, 'Share statement');
   await waitForText(page, 'No connection');
   await capture(page, 'merchant-statement-error');
-  await pressControl(page, 'Back');
+  const restore = await delayRequests(page, 'getStatementSummary');
   await setOnline(page, true);
-  await pressControl(page, 'Monthly statement');
+  await waitForText(page, 'Takings');
+  await capture(page, 'merchant-statement-loading');
+  await restore();
   await waitForText(page, 'Share statement');
   await capture(page, 'merchant-statement-default');
+  await setOnline(page, false);
+  await waitForText(page, "You're offline");
+  await capture(page, 'merchant-statement-offline');
 });
 
 test('merchant home with a long name and a large amount', async ({ page }) => {

@@ -81,6 +81,7 @@ export const ACCESS_TABLE: Record<CallableName, AccessRow> = {
   createCharge: allowRole('merchant'),
   cancelCharge: allowRole('merchant', { nonOwner: 'not_found' }),
   refundPayment: allowRole('merchant', { nonOwner: 'not_found' }),
+  getStatementSummary: allowRole('merchant'),
   exportStatement: allowRole('merchant'),
   saveBankAccount: allowRole('merchant'),
   requestWithdrawal: allowRole('merchant'),

@@ -16,6 +16,7 @@ const READ_ONLY_NAMES = [
   'getPerson',
   'getReconciliation',
   'getServerTime',
+  'getStatementSummary',
   'listAuditEvents',
   'listPayoutBatches',
   'listPendingAccounts',

@@ -1,10 +1,12 @@
 import { HOUR_MS } from '@skaftin/domain/campusTime';
 import { render, screen, waitFor } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import { PagedList } from '@/app/admin/paged-list';
 import { QrTokenCountdown } from '@/src/components/admissions/QrTokenCountdown';
 import { HistoryList } from '@/src/components/history/HistoryList';
 import { ChargeCountdown } from '@/src/components/payments/ChargeCountdown';
-import { PagedList } from '@/src/components/people/PagedList';
 import { Text } from '@/src/components/ui/Text';
+import { createStore } from '@/src/store/store';
 import { DEFAULT_DATE, TIMEZONE } from '@/test/fixtures/campus';
 import { chargeStudent, createPaymentParties } from '@/test/fixtures/payments';
 import { launchStudent } from '@/test/support/admissionScreens';
@@ -63,12 +65,14 @@ test('History mounts only the first rows of 10,000 entries', () => {
 
 test('a paged list mounts only the first rows of 10,000 items', () => {
   render(
-    <PagedList
-      query={{ data: ENTRIES }}
-      getKey={({ id }) => id}
-      renderRow={({ id }) => <Text>{id}</Text>}
-      isRefreshing={false}
-    />,
+    <Provider store={createStore({})}>
+      {' '}
+      <PagedList
+        query={{ data: ENTRIES }}
+        getKey={({ id }) => id}
+        renderRow={({ id }) => <Text>{id}</Text>}
+      />
+    </Provider>,
   );
 
   expect(screen.getAllByText(/^entry-/).length).toBeLessThan(30);
