@@ -1,4 +1,4 @@
-import { object, string, type InferType, type StringSchema } from 'yup';
+import { object, string, type InferType, type ISchema } from 'yup';
 import type { User } from '../accounts';
 import {
   amountCentsSchema,
@@ -45,8 +45,16 @@ export const newPasswordSchema = passwordSchema
   .required('Choose a password.')
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
 
+/** A student can register by email alone, because linking copies the number from the roster. */
+const optionalStudentNumberSchema = studentNumberSchema
+  .notRequired()
+  .min(1)
+  .transform((text: string | null) => text || null)
+  .default(null)
+  .defined();
+
 /** A field that follows `schema` for `role` and is `null` for every other role. */
-function createRoleFieldSchema(role: RegistrationRole, schema: StringSchema) {
+function createRoleFieldSchema(role: RegistrationRole, schema: ISchema<string | null>) {
   return string()
     .nullable()
     .defined()
@@ -64,7 +72,7 @@ function createRoleFieldSchema(role: RegistrationRole, schema: StringSchema) {
 export const accountDetailsSchema = object({
   role: string<RegistrationRole>().oneOf(REGISTRATION_ROLES).required(),
   fullName: fullNameSchema,
-  studentNumber: createRoleFieldSchema('student', studentNumberSchema),
+  studentNumber: createRoleFieldSchema('student', optionalStudentNumberSchema),
   shopName: createRoleFieldSchema('merchant', createTextSchema("Enter your shop's name.", 60)),
 });
 

@@ -59,6 +59,7 @@ export function AccountDetailsFields({ getFieldProps }: AccountDetailsFieldsProp
           {...getFieldProps('studentNumber')}
           label="Student number"
           icon="card-outline"
+          placeholder="Optional"
           autoCapitalize="characters"
           autoComplete="off"
         />

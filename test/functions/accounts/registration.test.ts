@@ -42,7 +42,8 @@ describe('registerAccount', () => {
 
   test.each([
     ['the admin role', { ...SCANNER_DETAILS, role: 'admin' }, 'role'],
-    ['a student without a number', { ...STUDENT_DETAILS, studentNumber: null }, 'studentNumber'],
+    ['a malformed student number', { ...STUDENT_DETAILS, studentNumber: 'A/1' }, 'studentNumber'],
+    ['an empty student number', { ...STUDENT_DETAILS, studentNumber: '' }, 'studentNumber'],
     ['a merchant without a shop', { ...MERCHANT_DETAILS, shopName: null }, 'shopName'],
     [
       'a scanner with a number',

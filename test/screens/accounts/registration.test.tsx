@@ -28,6 +28,16 @@ test('an empty form shows an error beside each field', async () => {
   expect(screen.getByText('Choose a password.')).toBeOnTheScreen();
 });
 
+test('a student can register with an email and no student number', async () => {
+  await launchApp(campus);
+  await fillStudentRegistration(createEmail());
+  await typeInto('Student number', '');
+
+  await pressButton('Create account');
+
+  expect(await screen.findByText('Verify your email')).toBeOnTheScreen();
+});
+
 test('an exhausted sign-up quota suggests another network', async () => {
   const phone = await launchApp(campus);
   jest
