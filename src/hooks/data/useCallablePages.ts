@@ -5,6 +5,7 @@ import type {
   CallableResponse,
 } from '@skaftin/domain/callables';
 import { callableApi } from '@/src/store/callableApi';
+import { useServerTimestamp } from './useServerTimestamp';
 
 /** Loads a callable that returns a `Page`, one page at a time. */
 export function useCallablePages<Name extends CallableNameWith<'cursor'>>(
@@ -12,6 +13,7 @@ export function useCallablePages<Name extends CallableNameWith<'cursor'>>(
   request: Omit<CallableRequest<Name>, 'cursor'>,
 ) {
   const query = callableApi.useGetPagesInfiniteQuery({ name, request });
+  const receivedAt = useServerTimestamp(query.fulfilledTimeStamp);
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
 
@@ -32,6 +34,7 @@ export function useCallablePages<Name extends CallableNameWith<'cursor'>>(
     data: data as CallableResponse<Name>['items'] | undefined,
     errorMessage: query.isFetching ? null : (query.error?.message ?? null),
     retry: query.isFetchNextPageError ? loadNextPage : query.refetch,
+    receivedAt,
     isLoadingNextPage: query.isFetchingNextPage,
     loadNextPage,
   };

@@ -2,9 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { CallableName, CallableRequest, CallableResponse } from '@skaftin/domain/callables';
 import type { EpochMs } from '@skaftin/domain/campusTime';
 import { callableApi } from '@/src/store/callableApi';
-import { selectClockOffsetMs } from '@/src/store/sessionSlice';
-import { useAppSelector } from '@/src/store/store';
 import type { QueryResult } from './queryResult';
+import { useServerTimestamp } from './useServerTimestamp';
 
 /**
  * Loads a read-only callable, and loads it again after each mutation and refresh.
@@ -15,15 +14,15 @@ export function useCallableQuery<Name extends CallableName>(
   request: CallableRequest<Name> | null,
   { pollingIntervalMs = 0 } = {},
 ): QueryResult<CallableResponse<Name>> & { receivedAt: EpochMs | null } {
-  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const query = callableApi.useGetResponseQuery(request ? { name, request } : skipToken, {
     pollingInterval: pollingIntervalMs,
   });
+  const receivedAt = useServerTimestamp(query.fulfilledTimeStamp);
   return {
     // One endpoint serves every callable, and `name` is part of its cache key.
     data: query.currentData as CallableResponse<Name> | undefined,
     errorMessage: query.isFetching ? null : (query.error?.message ?? null),
     retry: query.refetch,
-    receivedAt: query.fulfilledTimeStamp ? query.fulfilledTimeStamp + clockOffsetMs : null,
+    receivedAt,
   };
 }

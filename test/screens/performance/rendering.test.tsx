@@ -66,7 +66,6 @@ test('History mounts only the first rows of 10,000 entries', () => {
 test('a paged list mounts only the first rows of 10,000 items', () => {
   render(
     <Provider store={createStore({})}>
-      {' '}
       <PagedList
         query={{ data: ENTRIES }}
         getKey={({ id }) => id}
