@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { useWindowLayout } from './useWindowLayout';
 
 /** A longer value or badge moves under the caption, so that the title keeps its width. */
-const MAX_INLINE_STATUS_LENGTH = { narrow: 8, regular: 16 };
+const MAX_INLINE_STATUS_LENGTH = { narrow: 10, regular: 16 };
 
 export interface ListRowProps {
   title: string;
