@@ -13,8 +13,6 @@ import { READY_LOG_TEXT, readLogTail } from './emulatorLog';
 import { resolveEmulatorPorts, type EmulatorPorts } from './emulatorPorts';
 import { checkPrerequisites } from './prerequisites';
 
-export { EMULATOR_PROJECT_ID };
-
 // The first start on a machine includes the CLI's download of the Firestore emulator.
 const START_TIMEOUT_MS = 300_000;
 const STOP_TIMEOUT_MS = 30_000;

@@ -21,5 +21,3 @@ export function getEmulatorHosts() {
 export function getEmulatorLogFile(): string {
   return getVariable('EMULATOR_LOG_FILE');
 }
-
-export { getCallableBasePath } from '../fakes/emulatorProject';

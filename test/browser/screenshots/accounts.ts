@@ -102,7 +102,7 @@ test('student profile and deletion', async ({ page }) => {
   const campus = await createCampus();
   const student = await createStudent(campus, {
     studentNumber: 'MKNLER004',
-    email: await reserveEmail(campus, 'mknler004@campus.example'),
+    email: await reserveEmail(campus, 'lerato.m@campus.example'),
     balanceCents: 12_345_678,
   });
   await openApp(page, campus, student);

@@ -90,7 +90,7 @@ test('manage a student', async ({ page }) => {
   const student = await createStudent(campus, {
     studentNumber: 'MKNLER004',
     cardCode: '6001000417',
-    email: await reserveEmail(campus, 'mknler004@campus.example'),
+    email: await reserveEmail(campus, 'l.mokoena@campus.example'),
   });
   await createRosterRow(campus, { fullName: 'Sipho Ndlovu', cardCode: '6001001278' });
   await campus.call(student, 'requestVoucher');
