@@ -61,5 +61,5 @@ export function runMutation<Name extends MutationName, Batch extends References>
     const subjectId = definition.getSubjectId?.(response, documents) ?? null;
     transaction.create(recordReference, createCompletedRecord(call, response, subjectId));
     return response;
-  });
+  }, TRANSACTION_OPTIONS);
 }
