@@ -1,6 +1,7 @@
 import { requestSchemas } from '@skaftin/domain/callables';
 
 const NULLABLE_FIELDS = [
+  'registerAccount.studentNumber',
   'replaceCard.cardCode',
   'saveStudent.cardCode',
   'saveStudent.diningPlanId',
