@@ -60,7 +60,8 @@ function createScreenProject(platform, directories) {
 module.exports = {
   // One core is left for the emulators. Tests wait on them often enough to keep two workers busy.
   maxWorkers: Math.max(2, Math.min(6, os.availableParallelism() - 1)),
-  workerIdleMemoryLimit: '2GB',
+  // Jest gives a worker 500 ms to exit, and freeing a larger heap can take longer.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
   projects: [
     nodeProject,
