@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { MINUTE_MS, type EpochMs } from '@skaftin/domain/campusTime';
 import { NO_CONNECTION_MESSAGE } from '@/src/messages/commonMessages';
 import type { SavedKey, SavedValues } from '@/src/store/savedData';
-import { selectClockOffsetMs } from '@/src/store/sessionSlice';
-import { useAppSelector } from '@/src/store/store';
 import type { QueryResult } from './queryResult';
 import { useIsOnline } from './useConnection';
 import { useSavedEntry, useSavedValue } from './useSavedValue';
+import { useServerTimestamp } from './useServerTimestamp';
 import { useListener, type Subscribe } from './useSubscription';
 
 /** Data saved longer ago than this at mount counts as stale until the server confirms it. */
@@ -24,9 +23,9 @@ export function useSavedSubscription<Key extends SavedKey>(
 ): SavedQueryResult<SavedValues[Key]> {
   const [data, setData] = useSavedValue(key);
   const savedAt = useSavedEntry(key)?.savedAt;
+  const receivedAt = useServerTimestamp(savedAt);
   const listener = useListener(subscribe, setData);
   const isOnline = useIsOnline();
-  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const [mountedAt] = useState(Date.now);
 
   const errorMessage = isOnline ? listener.errorMessage : NO_CONNECTION_MESSAGE;
@@ -37,6 +36,6 @@ export function useSavedSubscription<Key extends SavedKey>(
     data,
     errorMessage,
     retry: listener.retry,
-    lastUpdatedAt: isStale ? savedAt + clockOffsetMs : null,
+    lastUpdatedAt: isStale ? receivedAt : null,
   };
 }

@@ -3,11 +3,10 @@ import type { HistoryEntry } from '@skaftin/domain/ledger';
 import { useServices } from '@/src/contexts/ServicesContext';
 import { NO_CONNECTION_MESSAGE } from '@/src/messages/commonMessages';
 import { HISTORY_PAGE_SIZE, type HistoryQuery } from '@/src/services/historyService';
-import { selectClockOffsetMs } from '@/src/store/sessionSlice';
-import { useAppSelector } from '@/src/store/store';
 import { useAsyncAction } from '../data/useAsyncAction';
 import { useIsOnline } from '../data/useConnection';
 import { useSavedEntry, useSavedValue } from '../data/useSavedValue';
+import { useServerTimestamp } from '../data/useServerTimestamp';
 import { useListener } from '../data/useSubscription';
 import { useUser } from '../session/useUser';
 import { appendPage, mergeFirstPage, type HistoryPages } from './historyPages';
@@ -17,9 +16,9 @@ export function useHistory(kinds: HistoryQuery['kinds']) {
   const { history } = useServices();
   const { id: walletId, role } = useUser();
   const isOnline = useIsOnline();
-  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const [savedPage, savePage] = useSavedValue('historyPage');
   const savedAt = useSavedEntry('historyPage')?.savedAt;
+  const receivedAt = useServerTimestamp(savedAt);
   const [pages, setPages] = useState<HistoryPages>();
   const query = useMemo(
     () => ({ walletId, kinds, isMerchant: role === 'merchant' }),
@@ -52,7 +51,7 @@ export function useHistory(kinds: HistoryQuery['kinds']) {
     data: pages?.entries ?? filterSavedPage(savedPage, kinds),
     errorMessage,
     retry: listener.retry,
-    lastUpdatedAt: errorMessage !== null && savedAt !== undefined ? savedAt + clockOffsetMs : null,
+    lastUpdatedAt: errorMessage === null ? null : receivedAt,
     isLoadingNextPage: nextPage.isRunning,
     nextPageErrorMessage: nextPage.errorMessage,
     loadNextPage,
