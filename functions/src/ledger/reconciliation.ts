@@ -1,9 +1,8 @@
 import { getCampusDateTime } from '@skaftin/domain/campusTime';
-import type { LedgerEntry, Wallet } from '@skaftin/domain/ledger';
+import type { Wallet } from '@skaftin/domain/ledger';
 import type { ComparedWallet, Reconciliation } from '@skaftin/domain/reports';
-import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { AggregateField, type Query, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection, type Database } from '../database/database';
 import { mapConcurrently } from '../database/mapConcurrently';
 import { readQuery } from '../database/readDocuments';
@@ -12,8 +11,6 @@ import type { Dependencies } from '../dependencies';
 import { queryLedgerEntries, queryWallets } from './ledgerReads';
 
 const WALLET_PAGE_SIZE = 500;
-/** Above this mean, one aggregation per wallet is faster than reading the page's entries. */
-const MAX_ENTRIES_READ_PER_WALLET = 10;
 const AGGREGATION_CONCURRENCY = 50;
 const MAX_STORED_MISMATCH_COUNT = 50;
 
@@ -71,47 +68,25 @@ function comparePage(db: Database, cursor: string): Promise<ComparedPage> {
       const entries = nextCursor
         ? remainingEntries.where('walletId', '<=', nextCursor)
         : remainingEntries;
-      const totals = await transaction.get(
-        entries.aggregate({
-          entryCount: AggregateField.count(),
-          sumCents: AggregateField.sum('amountCents'),
-        }),
-      );
-      const { entryCount, sumCents } = totals.data();
-
-      const wallets =
-        entryCount <= storedWallets.length * MAX_ENTRIES_READ_PER_WALLET
-          ? await sumByReading(transaction, entries, storedWallets)
-          : await sumByAggregation(transaction, queryLedgerEntries(db), storedWallets);
-      const orphanedCents = sumCents - sumBy(wallets, (wallet) => wallet.ledgerCents);
+      const [rangeCents, wallets] = await Promise.all([
+        readSumCents(transaction, entries),
+        mapConcurrently(storedWallets, AGGREGATION_CONCURRENCY, (wallet) =>
+          compareWallet(db, transaction, wallet),
+        ),
+      ]);
+      const orphanedCents = rangeCents - sumBy(wallets, (wallet) => wallet.ledgerCents);
       return { wallets, orphanedCents, nextCursor };
     },
     { readOnly: true },
   );
 }
 
-async function sumByReading(
+async function compareWallet(
+  db: Database,
   transaction: Transaction,
-  entries: Query<LedgerEntry>,
-  wallets: Wallet[],
-): Promise<ComparedWallet[]> {
-  const entriesByWalletId = groupBy(
-    await readQuery(entries, transaction),
-    (entry) => entry.walletId,
-  );
-  return wallets.map((wallet) => ({
-    ...wallet,
-    ledgerCents: sumBy(entriesByWalletId[wallet.ownerId] ?? [], (entry) => entry.amountCents),
-  }));
-}
-
-function sumByAggregation(
-  transaction: Transaction,
-  entries: Query<LedgerEntry>,
-  wallets: Wallet[],
-): Promise<ComparedWallet[]> {
-  return mapConcurrently(wallets, AGGREGATION_CONCURRENCY, async (wallet) => ({
-    ...wallet,
-    ledgerCents: await readSumCents(transaction, entries.where('walletId', '==', wallet.ownerId)),
-  }));
+  { ownerId, ownerRole, balanceCents }: Wallet,
+): Promise<ComparedWallet> {
+  const entries = queryLedgerEntries(db).where('walletId', '==', ownerId);
+  const ledgerCents = await readSumCents(transaction, entries);
+  return { ownerId, ownerRole, balanceCents, ledgerCents };
 }

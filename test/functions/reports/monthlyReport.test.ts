@@ -1,10 +1,10 @@
 import { getFundsIdentity } from '@skaftin/domain/reports';
 import { createAdmin, createMerchant } from '@/test/fixtures/accounts';
+import { interruptNextTransaction } from '@/test/fixtures/interruptNextTransaction';
 import { createPaymentParties, payMerchant } from '@/test/fixtures/payments';
 import {
   createCampusWithAdmin,
   createStudentWallets,
-  interruptNextTransaction,
   overwriteBalance,
   setAdmissionCounts,
 } from '@/test/fixtures/reports';
