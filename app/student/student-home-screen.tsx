@@ -11,7 +11,6 @@ import { useCampus } from '@/src/hooks/campus/useCampus';
 import { useCampusDateTime } from '@/src/hooks/campus/useCampusDateTime';
 import { useLastUpdatedText } from '@/src/hooks/campus/useLastUpdatedText';
 import { useIsOnline, usePullToRefresh } from '@/src/hooks/data/useConnection';
-import { useLatestEntry } from '@/src/hooks/history/useLatestEntry';
 import { useUser } from '@/src/hooks/session/useUser';
 import { useWallet } from '@/src/hooks/useWallet';
 import { useStudentDay } from '@/src/hooks/vouchers/useStudentDay';
@@ -25,7 +24,7 @@ export function StudentHomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const wallet = useWallet();
   const lastUpdatedText = useLastUpdatedText(wallet.lastUpdatedAt);
   const studentDay = useStudentDay();
-  const latestEntry = useLatestEntry();
+  const latestEntry = wallet.data?.latestEntry;
   const isOnline = useIsOnline();
   const pullToRefresh = usePullToRefresh();
   const [firstName] = displayName.split(' ');

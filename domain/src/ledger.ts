@@ -6,6 +6,8 @@ export interface Wallet {
   ownerId: string;
   ownerRole: 'student' | 'merchant';
   balanceCents: number;
+  /** A copy of the entry that was committed last, written in the same commit. */
+  latestEntry: LedgerEntry | null;
 }
 
 export type LedgerEntryKind =

@@ -53,7 +53,7 @@ export interface FundsSide {
   total: FundsLine;
 }
 
-export interface ComparedWallet extends Wallet {
+export interface ComparedWallet extends Omit<Wallet, 'latestEntry'> {
   ledgerCents: number;
 }
 

@@ -2,19 +2,16 @@ import type { HistoryEntry, LedgerEntry, LedgerEntryKind } from '@skaftin/domain
 import type { Payment } from '@skaftin/domain/payments';
 import {
   documentId,
-  getDocs,
   limit,
   orderBy,
   query,
   startAfter,
   where,
   type Firestore,
-  type Query,
 } from 'firebase/firestore';
-import { ConnectionError, limitDuration } from './connectionError';
-import { getCollection, subscribeToQuery, type Observer } from './subscriptions';
+import { fetchDocument, fetchQuery } from './firestoreRequests';
+import { getCollection, getDocument, subscribeToQuery, type Observer } from './subscriptions';
 
-/** Firestore's limit for an `in` filter, so one query finds all the payments of a page. */
 export const HISTORY_PAGE_SIZE = 30;
 
 export interface HistoryQuery {
@@ -25,82 +22,64 @@ export interface HistoryQuery {
 }
 
 export function createHistoryService(firestore: Firestore) {
-  function queryEntries(walletId: string) {
+  function queryPage({ walletId, kinds }: HistoryQuery) {
     return query(
       getCollection<LedgerEntry>(firestore, 'ledgerEntries'),
       where('walletId', '==', walletId),
+      ...(kinds ? [where('kind', 'in', kinds)] : []),
       orderBy('createdAt', 'desc'),
       orderBy(documentId(), 'desc'),
+      limit(HISTORY_PAGE_SIZE),
     );
   }
 
-  async function joinStudentNames(merchantId: string, entries: LedgerEntry[]) {
-    const paymentIds = entries
-      .filter(({ kind }) => kind === 'payment' || kind === 'refund')
-      .map(({ refId }) => refId);
-    if (paymentIds.length === 0) return entries;
-    const payments = await readConfirmedDocuments(
-      query(
-        getCollection<Payment>(firestore, 'payments'),
-        where('merchantId', '==', merchantId),
-        where('id', 'in', [...new Set(paymentIds)]),
-      ),
-    );
-    const namesByPaymentId = new Map(payments.map(({ id, studentName }) => [id, studentName]));
-    return entries.map((entry) => ({ ...entry, studentName: namesByPaymentId.get(entry.refId) }));
+  async function joinStudentName(
+    { isMerchant }: HistoryQuery,
+    entry: LedgerEntry,
+  ): Promise<HistoryEntry> {
+    const hasPayment = entry.kind === 'payment' || entry.kind === 'refund';
+    if (!isMerchant || !hasPayment) return entry;
+    const payment = await fetchDocument(getDocument<Payment>(firestore, 'payments', entry.refId));
+    return { ...entry, studentName: payment?.studentName };
   }
 
   /** Returns the entries that are older than `lastEntry`, newest first. */
-  async function getPage(
-    { walletId, kinds, isMerchant }: HistoryQuery,
-    lastEntry?: LedgerEntry,
-  ): Promise<HistoryEntry[]> {
-    const entries = await readConfirmedDocuments(
-      query(
-        queryEntries(walletId),
-        ...(kinds ? [where('kind', 'in', kinds)] : []),
-        ...(lastEntry ? [startAfter(lastEntry.createdAt, lastEntry.id)] : []),
-        limit(HISTORY_PAGE_SIZE),
-      ),
+  async function fetchNextPage(historyQuery: HistoryQuery, lastEntry: LedgerEntry) {
+    const entries = await fetchQuery(
+      query(queryPage(historyQuery), startAfter(lastEntry.createdAt, lastEntry.id)),
     );
-    return isMerchant ? joinStudentNames(walletId, entries) : entries;
+    return Promise.all(entries.map((entry) => joinStudentName(historyQuery, entry)));
   }
 
-  function subscribeToLatestEntry(walletId: string, observer: Observer<LedgerEntry[]>) {
-    return subscribeToQuery(query(queryEntries(walletId), limit(1)), observer);
-  }
-
-  /** Loads the first page now and after each new entry. Only the latest load is reported. */
+  /** Joins only the new entries of each snapshot. A snapshot that a newer one overtakes is dropped. */
   function subscribeToFirstPage(historyQuery: HistoryQuery, observer: Observer<HistoryEntry[]>) {
-    let latestLoad: Promise<HistoryEntry[]> | null = null;
+    let joinedEntries: HistoryEntry[] = [];
+    let latestEntries: LedgerEntry[] | null = null;
 
-    async function loadFirstPage() {
-      const load = getPage(historyQuery);
-      latestLoad = load;
+    function joinEntry(entry: LedgerEntry) {
+      const joinedEntry = joinedEntries.find(({ id }) => id === entry.id);
+      return joinedEntry ?? joinStudentName(historyQuery, entry);
+    }
+
+    async function handleEntries(entries: LedgerEntry[]) {
+      latestEntries = entries;
       try {
-        const entries = await load;
-        if (load === latestLoad) observer.onData(entries);
+        joinedEntries = await Promise.all(entries.map(joinEntry));
+        if (entries === latestEntries) observer.onData(joinedEntries);
       } catch (error) {
-        if (load === latestLoad && error instanceof Error) observer.onError(error);
+        if (entries === latestEntries && error instanceof Error) observer.onError(error);
       }
     }
 
-    const unsubscribe = subscribeToLatestEntry(historyQuery.walletId, {
-      onData: loadFirstPage,
+    const unsubscribe = subscribeToQuery(queryPage(historyQuery), {
+      onData: handleEntries,
       onError: observer.onError,
     });
     return () => {
-      latestLoad = null;
+      latestEntries = null;
       unsubscribe();
     };
   }
 
-  return { getPage, subscribeToLatestEntry, subscribeToFirstPage };
-}
-
-/** Offline, `getDocs` resolves from a cache that may be empty, so such a result is an error. */
-async function readConfirmedDocuments<Data>(documentQuery: Query<Data>): Promise<Data[]> {
-  const { docs, metadata } = await limitDuration(getDocs(documentQuery));
-  if (metadata.fromCache) throw new ConnectionError('the query result is from the local cache');
-  return docs.map((document) => document.data());
+  return { subscribeToFirstPage, fetchNextPage };
 }

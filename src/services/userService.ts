@@ -1,7 +1,6 @@
 import type { StudentProfile, User } from '@skaftin/domain/accounts';
-import { FirebaseError } from 'firebase/app';
-import { getDocFromServer, runTransaction, type Firestore } from 'firebase/firestore';
-import { ConnectionError, limitDuration } from './connectionError';
+import { runTransaction, type Firestore } from 'firebase/firestore';
+import { awaitResponse, fetchDocument } from './firestoreRequests';
 import { getDocument, subscribeToDocument, type Observer } from './subscriptions';
 
 export function createUserService(firestore: Firestore) {
@@ -17,9 +16,8 @@ export function createUserService(firestore: Firestore) {
       return subscribeToDocument(profile, observer);
     },
 
-    async fetchUser(userId: string): Promise<User | null> {
-      const snapshot = await awaitResponse(getDocFromServer(getUserReference(userId)));
-      return snapshot.data() ?? null;
+    fetchUser(userId: string): Promise<User | null> {
+      return fetchDocument(getUserReference(userId));
     },
 
     /** Offline, a transaction fails, whereas `updateDoc` would queue the write and apply it later. */
@@ -33,13 +31,4 @@ export function createUserService(firestore: Firestore) {
       );
     },
   };
-}
-
-async function awaitResponse<Result>(request: Promise<Result>): Promise<Result> {
-  try {
-    return await limitDuration(request);
-  } catch (error) {
-    if (error instanceof FirebaseError && error.code === 'permission-denied') throw error;
-    throw new ConnectionError('Firestore returned no result', { cause: error });
-  }
 }

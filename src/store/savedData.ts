@@ -27,7 +27,6 @@ export interface SavedValues {
   diningPlans: DiningPlan[];
   residences: Residence[];
   wallet: Wallet | null;
-  latestEntries: HistoryEntry[];
   historyPage: HistoryEntry[];
   isSoundMuted: boolean;
 

@@ -11,7 +11,11 @@ export function openWallet(
   { db, transaction }: TransactionContext,
   owner: Pick<Wallet, 'ownerId' | 'ownerRole'>,
 ): void {
-  transaction.create(getWalletCollection(db).doc(owner.ownerId), { ...owner, balanceCents: 0 });
+  transaction.create(getWalletCollection(db).doc(owner.ownerId), {
+    ...owner,
+    balanceCents: 0,
+    latestEntry: null,
+  });
 }
 
 /** Needs no read of the wallet, so concurrent credits to one merchant do not conflict. */
@@ -28,7 +32,11 @@ export function creditWallet(
  * Returns the new balance. `wallet` must have been read in `context.transaction`, which may debit
  * it only once.
  */
-export function debitWallet(context: TransactionContext, wallet: Wallet, posting: Posting): number {
+export function debitWallet(
+  context: TransactionContext,
+  wallet: Pick<Wallet, 'ownerId' | 'balanceCents'>,
+  posting: Posting,
+): number {
   const { amountCents } = posting;
   const { balanceCents } = wallet;
   assertPositiveInteger(amountCents);
@@ -45,12 +53,14 @@ export function debitWallet(context: TransactionContext, wallet: Wallet, posting
 
 function postEntry(
   { db, transaction, now }: TransactionContext,
-  entry: Omit<LedgerEntry, 'id' | 'createdAt'>,
+  fields: Omit<LedgerEntry, 'id' | 'createdAt'>,
 ): void {
   const entryReference = getEntryCollection(db).doc();
-  transaction.create(entryReference, { ...entry, id: entryReference.id, createdAt: now });
+  const entry = { ...fields, id: entryReference.id, createdAt: now };
+  transaction.create(entryReference, entry);
   transaction.update(getWalletCollection(db).doc(entry.walletId), {
     balanceCents: FieldValue.increment(entry.amountCents),
+    latestEntry: entry,
   });
 }
 

@@ -37,7 +37,7 @@ export function useHistory(kinds: HistoryQuery['kinds']) {
   );
 
   const nextPage = useAsyncAction(async (lastEntry: HistoryEntry) => {
-    const entries = await history.getPage(query, lastEntry);
+    const entries = await history.fetchNextPage(query, lastEntry);
     setPages((loaded) => appendPage(loaded, lastEntry.id, createPage(entries)));
   });
 

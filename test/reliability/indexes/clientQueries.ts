@@ -9,6 +9,7 @@ const DATE = '2027-02-16';
 const OBSERVER = { onData: jest.fn(), onError: jest.fn() };
 const ALL_ENTRIES = { walletId: USER_ID, kinds: null, isMerchant: false };
 const MERCHANT_PAYMENTS = { walletId: USER_ID, kinds: ['payment'], isMerchant: true };
+const LAST_ENTRY = { id: 'entry-id', createdAt: 0 };
 
 /** The argument lists that make each method issue each of its queries. */
 export const SERVICE_CALLS = {
@@ -19,9 +20,14 @@ export const SERVICE_CALLS = {
   'campus.subscribeToResidence': [['protea-house']],
   'campus.subscribeToResidences': [[]],
   'campus.subscribeToSettings': [[]],
-  'history.getPage': [[ALL_ENTRIES], [MERCHANT_PAYMENTS]],
-  'history.subscribeToFirstPage': [[ALL_ENTRIES, OBSERVER]],
-  'history.subscribeToLatestEntry': [[USER_ID]],
+  'history.fetchNextPage': [
+    [ALL_ENTRIES, LAST_ENTRY],
+    [MERCHANT_PAYMENTS, LAST_ENTRY],
+  ],
+  'history.subscribeToFirstPage': [
+    [ALL_ENTRIES, OBSERVER],
+    [MERCHANT_PAYMENTS, OBSERVER],
+  ],
   'payments.subscribeToPayment': [['payment-id']],
   'payments.subscribeToPendingCharges': [
     ['studentId', USER_ID],

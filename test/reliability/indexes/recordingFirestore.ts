@@ -10,9 +10,6 @@ const FILTER_KINDS = {
   'array-contains-any': 'contains',
 };
 
-/** Every query returns this ledger entry, so that History goes on to query its payment. */
-const PAYMENT_ENTRY = { kind: 'payment', refId: 'payment-id' };
-
 export const recordedQueries: QueryShape[] = [];
 
 export function collection(_firestore, collectionName): QueryShape {
@@ -46,7 +43,7 @@ export function onSnapshot(shape: QueryShape): void {
   recordedQueries.push(shape);
 }
 
-export async function getDocs(shape: QueryShape) {
+export async function getDocsFromServer(shape: QueryShape) {
   recordedQueries.push(shape);
-  return { docs: [{ data: () => PAYMENT_ENTRY }], metadata: { fromCache: false } };
+  return { docs: [] };
 }

@@ -4,6 +4,7 @@ import { createStudent } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
 import { postCredits } from '@/test/fixtures/history';
 import { createPaymentParties, payMerchant } from '@/test/fixtures/payments';
+import { getLedgerEntries } from '@/test/fixtures/storedData';
 import { findTextIn } from '@/test/support/admissionScreens';
 import { pressButton, pressTab } from '@/test/support/interactions';
 import { launchApp } from '@/test/support/launchApp';
@@ -26,6 +27,22 @@ test('a new payment appears without a refresh', async () => {
   await payMerchant(parties, 3000);
 
   expect(await findTextIn('history-list', '−R30.00')).toBeOnTheScreen();
+});
+
+test("a merchant's new payment appears with the student's name", async () => {
+  const parties = await createPaymentParties();
+  await payMerchant(parties, 1000);
+  await launchHistory(parties.campus, parties.merchant);
+  await findTextIn('history-list', 'Lerato M.');
+  const student = await createStudent(parties.campus, {
+    name: 'Sipho Zulu',
+    balanceCents: 500,
+  });
+
+  await payMerchant({ ...parties, student }, 500);
+
+  expect(await findTextIn('history-list', 'Sipho Z.')).toBeOnTheScreen();
+  expect(within(getList()).getByText('Lerato M.')).toBeOnTheScreen();
 });
 
 test('returning to the foreground reports no connection error', async () => {
@@ -101,9 +118,10 @@ test('a page from the local cache is a connection error, not an empty page', asy
   const { campus, student } = await createPaymentParties();
   const phone = await launchHistory(campus, student);
   await findTextIn('history-list', '+R45.00');
+  const [entry] = await getLedgerEntries(campus, student);
   phone.goOffline({ notifyDevice: false });
 
-  const page = phone.services.history.getPage({ walletId: student.id, kinds: null });
+  const page = phone.services.history.fetchNextPage({ walletId: student.id, kinds: null }, entry);
 
   await expect(page).rejects.toMatchObject({ name: 'ConnectionError' });
 });

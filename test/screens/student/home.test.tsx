@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { createMerchant } from '@/test/fixtures/accounts';
 import { admitStudent, RECESS } from '@/test/fixtures/admissions';
+import { payMerchant } from '@/test/fixtures/payments';
 import { findTextIn, launchStudent, synchroniseClock } from '@/test/support/admissionScreens';
 import { pressButton } from '@/test/support/interactions';
 
@@ -105,4 +107,15 @@ test('a student can request again after a lost response and a cancellation', asy
   await pressButton(REQUEST_LABEL);
 
   expect(await findTextIn('voucher-card', 'Active')).toBeOnTheScreen();
+});
+
+test('the latest entry changes from a payment to a newer voucher', async () => {
+  const { campus, student } = await launchStudent({ student: { balanceCents: 2000 } });
+  await payMerchant({ campus, student, merchant: await createMerchant(campus) }, 1500);
+  await findTextIn('latest-entry', 'Kota Corner');
+
+  await campus.call(student, 'requestVoucher');
+
+  expect(await findTextIn('latest-entry', '+R45.00')).toBeOnTheScreen();
+  expect(screen.queryByText('Kota Corner')).toBeNull();
 });
