@@ -3,13 +3,14 @@ import {
   getCampusDateTime,
   getMonth,
   getMonthStart,
+  HOUR_MS,
   type CampusMonth,
   type EpochMs,
 } from '@skaftin/domain/campusTime';
-import type { LedgerEntry } from '@skaftin/domain/ledger';
+import type { LedgerEntry, Wallet } from '@skaftin/domain/ledger';
 import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { getCollection } from '../database/database';
+import { getCollection, type Database } from '../database/database';
 import { mapConcurrently } from '../database/mapConcurrently';
 import { readPages } from '../database/pagedQueries';
 import { readDocuments, readQuery } from '../database/readDocuments';
@@ -20,6 +21,8 @@ import { debitWallet } from './posting';
 /** Firestore's limit on the values of an `in` filter. */
 const WALLETS_PER_TRANSACTION = 30;
 const TRANSACTION_CONCURRENCY = 4;
+/** An entry's `createdAt` is the start of its call, so it can be committed after a newer entry. */
+const MAX_COMMIT_DELAY_MS = HOUR_MS;
 
 interface MonthEnd {
   month: CampusMonth;
@@ -68,18 +71,15 @@ function expireWallets(
   { month, endsAt }: MonthEnd,
 ): Promise<void> {
   const references = Object.fromEntries(walletIds.map((id) => [id, getWalletReference(db, id)]));
-  const laterEntryQuery = queryLedgerEntries(db)
-    .where('walletId', 'in', walletIds)
-    .where('createdAt', '>=', endsAt)
-    .orderBy('createdAt', 'desc');
 
   return db.firestore.runTransaction(async (transaction) => {
-    const wallets = await readDocuments({ db, transaction }, references);
-    // Every posting also writes its wallet, so the wallet locks cover this query's results.
-    const laterEntries = await readQuery(laterEntryQuery);
+    const documents = await readDocuments({ db, transaction }, references);
+    const wallets = Object.values(documents).map(requireWallet);
+    // Every posting also writes its wallet, so the wallet locks cover these entries.
+    const laterEntries = await readEntriesSince(db, wallets, endsAt);
     const context = { db, transaction, now: clock.getNow() };
 
-    for (const wallet of Object.values(wallets).map(requireWallet)) {
+    for (const wallet of wallets) {
       const entries = laterEntries.filter(({ walletId }) => walletId === wallet.ownerId);
       if (entries.some(({ kind, refId }) => kind === 'expiry' && refId === month)) continue;
       const amountCents = wallet.balanceCents - getNewFundsCents(entries);
@@ -88,6 +88,24 @@ function expireWallets(
       }
     }
   });
+}
+
+/** Queries only the wallets that can have such an entry, which just after midnight is almost none. */
+async function readEntriesSince(
+  db: Database,
+  wallets: Wallet[],
+  timestamp: EpochMs,
+): Promise<LedgerEntry[]> {
+  const isInactive = ({ latestEntry }: Wallet) =>
+    latestEntry && latestEntry.createdAt < timestamp - MAX_COMMIT_DELAY_MS;
+  const walletIds = wallets.filter((wallet) => !isInactive(wallet)).map(({ ownerId }) => ownerId);
+  if (walletIds.length === 0) return [];
+  return readQuery(
+    queryLedgerEntries(db)
+      .where('walletId', 'in', walletIds)
+      .where('createdAt', '>=', timestamp)
+      .orderBy('createdAt', 'desc'),
+  );
 }
 
 /**

@@ -1,6 +1,7 @@
 import { expireBalances } from '@/functions/src/ledger/expiry';
 import { queryWallets } from '@/functions/src/ledger/ledgerReads';
 import { createCampus } from '@/test/fixtures/campus';
+import { postEntry } from '@/test/fixtures/history';
 import { createPaymentParties, payMerchant } from '@/test/fixtures/payments';
 import { createStudentWallets, overwriteBalance } from '@/test/fixtures/reports';
 import { getBalanceCents, getLedgerEntries } from '@/test/fixtures/storedData';
@@ -118,6 +119,19 @@ describe('a late run', () => {
 
     expect(await getBalanceCents(campus, student)).toBe(0);
   });
+});
+
+test("leaves the new month's voucher when a payment from before midnight commits after it", async () => {
+  const { campus, student } = await createMonthEnd();
+  campus.setTime('00:00', '2027-03-01');
+  await campus.call(student, 'requestVoucher');
+  campus.setTime('23:59:59', '2027-02-28');
+  await postEntry(campus, student, { kind: 'payment', amountCents: -500 });
+  campus.setTime('00:01', '2027-03-01');
+
+  await expireBalances(campus.dependencies);
+
+  expect(await getBalanceCents(campus, student)).toBe(4500);
 });
 
 test('a run resumed after an interruption does not debit a wallet again', async () => {
