@@ -1,16 +1,15 @@
 import type { EpochMs } from '@skaftin/domain/campusTime';
-import type { LedgerEntryKind } from '@skaftin/domain/ledger';
 import type { FundsSummary } from '@skaftin/domain/reports';
 import { IN_PROGRESS_STATUSES } from '@skaftin/domain/withdrawals';
 import { AggregateField, type Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import { readSumCents } from '../database/readSum';
 import { queryWallets } from '../ledger/ledgerReads';
-import { createLedgerAggregator } from './ledgerSums';
+import { createLedgerAggregator, type NonPaymentKind } from './ledgerSums';
 import type { Period } from './monthPeriod';
 
 /** The kinds that add or remove funds. The other kinds only move funds. */
-const SUPPLY_KINDS: LedgerEntryKind[] = ['voucher_credit', 'voucher_cancel', 'expiry', 'forfeit'];
+const SUPPLY_KINDS: NonPaymentKind[] = ['voucher_credit', 'voucher_cancel', 'expiry', 'forfeit'];
 
 interface FundsReader {
   db: Database;
@@ -49,8 +48,7 @@ async function readOpeningCents(reader: FundsReader, timestamp: EpochMs): Promis
 }
 
 async function readMovements(reader: FundsReader, period: Period) {
-  const sumKind = async (kind: LedgerEntryKind) =>
-    Math.abs(await reader.sumEntries(period, [kind]));
+  const sumKind = async (kind: NonPaymentKind) => Math.abs(await reader.sumEntries(period, [kind]));
   const [issuedCents, cancelledCents, expiredCents, forfeitedCents, paidOutCents] =
     await Promise.all([
       sumKind('voucher_credit'),

@@ -8,9 +8,13 @@ import { readSumCents } from '../database/readSum';
 import { queryLedgerEntries } from '../ledger/ledgerReads';
 import type { Period } from './monthPeriod';
 
-/** Firestore ends an aggregation after 60 s, so a long period is summed in parallel intervals. */
-const INTERVAL_MS = 8 * DAY_MS;
+// Firestore ends an aggregation after 60 s, so a long period is summed in parallel intervals.
+// At 70,000 students, either interval holds up to about 1.5 million entries.
+const ALL_KINDS_INTERVAL_MS = 8 * DAY_MS;
+const NON_PAYMENT_INTERVAL_MS = 31 * DAY_MS;
 const AGGREGATION_CONCURRENCY = 32;
+
+export type NonPaymentKind = Exclude<LedgerEntryKind, 'payment'>;
 
 /** Returns a function that sums the entries of a period in `transaction`, by default of every kind. */
 export async function createLedgerAggregator(db: Database, transaction: Transaction) {
@@ -22,12 +26,14 @@ export async function createLedgerAggregator(db: Database, transaction: Transact
   const oldestCreatedAt = oldest.docs[0]?.data().createdAt ?? 0;
   const newestCreatedAt = newest.docs[0]?.data().createdAt ?? 0;
 
-  return async function sumEntries(period: Period, kinds?: LedgerEntryKind[]): Promise<number> {
+  return async function sumEntries(period: Period, kinds?: NonPaymentKind[]): Promise<number> {
     const query = kinds ? entries.where('kind', 'in', kinds) : entries;
-    const intervals = splitPeriod({
+    const usedPeriod = {
       startsAt: Math.max(period.startsAt, oldestCreatedAt),
       endsAt: Math.min(period.endsAt, newestCreatedAt + 1),
-    });
+    };
+    const intervalMs = kinds ? NON_PAYMENT_INTERVAL_MS : ALL_KINDS_INTERVAL_MS;
+    const intervals = splitPeriod(usedPeriod, intervalMs);
     const sums = await mapConcurrently(intervals, AGGREGATION_CONCURRENCY, ({ startsAt, endsAt }) =>
       readSumCents(
         transaction,
@@ -38,10 +44,10 @@ export async function createLedgerAggregator(db: Database, transaction: Transact
   };
 }
 
-function splitPeriod(period: Period): Period[] {
+function splitPeriod(period: Period, intervalMs: number): Period[] {
   const intervals = [];
-  for (let startsAt = period.startsAt; startsAt < period.endsAt; startsAt += INTERVAL_MS) {
-    intervals.push({ startsAt, endsAt: Math.min(startsAt + INTERVAL_MS, period.endsAt) });
+  for (let startsAt = period.startsAt; startsAt < period.endsAt; startsAt += intervalMs) {
+    intervals.push({ startsAt, endsAt: Math.min(startsAt + intervalMs, period.endsAt) });
   }
   return intervals;
 }
