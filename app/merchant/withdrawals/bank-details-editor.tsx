@@ -16,13 +16,15 @@ interface BankDetailsEditorProps {
 }
 
 export function BankDetailsEditor({ header, currentAccount, onSaved }: BankDetailsEditorProps) {
-  const { form, needsPassword, passwordError, clearPasswordError, errorMessage } =
-    useBankDetailsForm(currentAccount, onSaved);
+  const { form, needsPassword, getFieldProps, formErrorMessage } = useBankDetailsForm(
+    currentAccount,
+    onSaved,
+  );
   const discardGuard = useDiscardGuard(form.dirty);
 
   const footer = (
     <>
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {formErrorMessage && <Banner tone="error" message={formErrorMessage} />}
       <Button label="Save bank details" isLoading={form.isSubmitting} onPress={form.submitForm} />
     </>
   );
@@ -33,11 +35,7 @@ export function BankDetailsEditor({ header, currentAccount, onSaved }: BankDetai
         <Banner message="Withdrawals you've already made still go to your old account." />
       )}
       <FormikProvider value={form}>
-        <BankDetailsFields
-          needsPassword={needsPassword}
-          passwordError={passwordError}
-          onPasswordChange={clearPasswordError}
-        />
+        <BankDetailsFields needsPassword={needsPassword} getFieldProps={getFieldProps} />
       </FormikProvider>
       <DiscardSheet {...discardGuard} />
     </Screen>

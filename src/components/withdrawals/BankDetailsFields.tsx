@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { BANKS } from '@skaftin/domain/banks';
+import type { GetFieldProps } from '@/src/hooks/forms/useFormFields';
 import { FormField } from '../ui/FormField';
 import { SelectField } from '../ui/SelectField';
 import type { BankFormValues } from './bankFormSchema';
@@ -14,20 +13,11 @@ const BANK_OPTIONS = [
 
 interface BankDetailsFieldsProps {
   needsPassword: boolean;
-  passwordError: string | null;
-  onPasswordChange: () => void;
+  getFieldProps: GetFieldProps;
 }
 
-export function BankDetailsFields({
-  needsPassword,
-  passwordError,
-  onPasswordChange,
-}: BankDetailsFieldsProps) {
-  const { values, errors, touched, setValues, submitForm } = useFormikContext<BankFormValues>();
-  const branchCodeRef = useRef<TextInput>(null);
-  const holderRef = useRef<TextInput>(null);
-  const accountNumberRef = useRef<TextInput>(null);
-  const passwordRef = useRef<TextInput>(null);
+export function BankDetailsFields({ needsPassword, getFieldProps }: BankDetailsFieldsProps) {
+  const { values, errors, touched, setValues } = useFormikContext<BankFormValues>();
 
   function handleBankChange(bankOption: string) {
     if (bankOption === values.bankOption) return;
@@ -53,62 +43,43 @@ export function BankDetailsFields({
       />
       {values.bankOption === OTHER_BANK_OPTION && (
         <FormField
-          name="bank"
+          {...getFieldProps('bank')}
           label="Bank name"
           icon="create-outline"
           autoCapitalize="words"
           autoComplete="off"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => branchCodeRef.current?.focus()}
         />
       )}
       <FormField
-        ref={branchCodeRef}
-        name="branchCode"
+        {...getFieldProps('branchCode')}
         label="Branch code"
         icon="location-outline"
         keyboardType="number-pad"
         autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => holderRef.current?.focus()}
       />
       <FormField
-        ref={holderRef}
-        name="holder"
+        {...getFieldProps('holder')}
         label="Account holder"
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => accountNumberRef.current?.focus()}
       />
       <FormField
-        ref={accountNumberRef}
-        name="accountNumber"
+        {...getFieldProps('accountNumber')}
         label="Account number"
         icon="card-outline"
         hint="After you save, only the last four digits are shown."
         keyboardType="number-pad"
         autoComplete="off"
-        returnKeyType={needsPassword ? 'next' : 'done'}
-        onSubmitEditing={() => passwordRef.current?.focus()}
       />
       {needsPassword && (
         <FormField
-          ref={passwordRef}
-          name="password"
+          {...getFieldProps('password')}
           label="Your Skaftin password"
           icon="lock-closed-outline"
           hint="So that only you can change where your money goes."
           isPassword
           autoComplete="current-password"
-          returnKeyType="done"
-          errorMessage={passwordError}
-          onChangeText={onPasswordChange}
-          onSubmitEditing={submitForm}
         />
       )}
     </>

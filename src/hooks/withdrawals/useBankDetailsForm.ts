@@ -8,6 +8,9 @@ import {
 import { useServices } from '@/src/contexts/ServicesContext';
 import { useAsyncAction } from '../data/useAsyncAction';
 import { useCallableMutation } from '../data/useCallableMutation';
+import { useFormFields } from '../forms/useFormFields';
+
+const ACCOUNT_FIELD_NAMES = ['bank', 'branchCode', 'holder', 'accountNumber'];
 
 /** Replacing `currentAccount` needs the password, because the server requires a recent sign-in. */
 export function useBankDetailsForm(currentAccount: BankAccount | null, onSaved: () => void) {
@@ -37,14 +40,7 @@ export function useBankDetailsForm(currentAccount: BankAccount | null, onSaved: 
     onSubmit: handleSubmit,
   });
 
-  const isPasswordRefused = reauthentication.refusal !== null;
-  return {
-    form,
-    needsPassword,
-    passwordError: isPasswordRefused ? reauthentication.errorMessage : null,
-    clearPasswordError: reauthentication.clearError,
-    errorMessage: isPasswordRefused
-      ? null
-      : (reauthentication.errorMessage ?? mutation.errorMessage),
-  };
+  const fieldNames = needsPassword ? [...ACCOUNT_FIELD_NAMES, 'password'] : ACCOUNT_FIELD_NAMES;
+  const submission = reauthentication.errorMessage === null ? mutation : reauthentication;
+  return { form, needsPassword, ...useFormFields(form, fieldNames, submission) };
 }
