@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { MINUTE_MS, type EpochMs } from '@skaftin/domain/campusTime';
-import { NO_CONNECTION_MESSAGE } from '@/src/messages/commonMessages';
 import type { SavedKey, SavedValues } from '@/src/store/savedData';
 import type { QueryResult } from './queryResult';
-import { useIsOnline } from './useConnection';
 import { useSavedEntry, useSavedValue } from './useSavedValue';
 import { useServerTimestamp } from './useServerTimestamp';
 import { useListener, type Subscribe } from './useSubscription';
@@ -24,18 +22,11 @@ export function useSavedSubscription<Key extends SavedKey>(
   const [data, setData] = useSavedValue(key);
   const savedAt = useSavedEntry(key)?.savedAt;
   const receivedAt = useServerTimestamp(savedAt);
-  const listener = useListener(subscribe, setData);
-  const isOnline = useIsOnline();
+  const { errorMessage, retry } = useListener(subscribe, setData);
   const [mountedAt] = useState(Date.now);
 
-  const errorMessage = isOnline ? listener.errorMessage : NO_CONNECTION_MESSAGE;
   const isStale =
     savedAt !== undefined &&
     (errorMessage !== null || savedAt < mountedAt - MAX_UNCONFIRMED_AGE_MS);
-  return {
-    data,
-    errorMessage,
-    retry: listener.retry,
-    lastUpdatedAt: isStale ? receivedAt : null,
-  };
+  return { data, errorMessage, retry, lastUpdatedAt: isStale ? receivedAt : null };
 }

@@ -1,10 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { HistoryEntry } from '@skaftin/domain/ledger';
 import { useServices } from '@/src/contexts/ServicesContext';
-import { NO_CONNECTION_MESSAGE } from '@/src/messages/commonMessages';
 import { HISTORY_PAGE_SIZE, type HistoryQuery } from '@/src/services/historyService';
 import { useAsyncAction } from '../data/useAsyncAction';
-import { useIsOnline } from '../data/useConnection';
 import { useSavedEntry, useSavedValue } from '../data/useSavedValue';
 import { useServerTimestamp } from '../data/useServerTimestamp';
 import { useListener } from '../data/useSubscription';
@@ -15,7 +13,6 @@ import { appendPage, mergeFirstPage, type HistoryPages } from './historyPages';
 export function useHistory(kinds: HistoryQuery['kinds']) {
   const { history } = useServices();
   const { id: walletId, role } = useUser();
-  const isOnline = useIsOnline();
   const [savedPage, savePage] = useSavedValue('historyPage');
   const savedAt = useSavedEntry('historyPage')?.savedAt;
   const receivedAt = useServerTimestamp(savedAt);
@@ -25,7 +22,7 @@ export function useHistory(kinds: HistoryQuery['kinds']) {
     [walletId, kinds, role],
   );
 
-  const listener = useListener<HistoryEntry[]>(
+  const { errorMessage, retry } = useListener<HistoryEntry[]>(
     useCallback((observer) => history.subscribeToFirstPage(query, observer), [history, query]),
     useCallback(
       (entries) => {
@@ -46,11 +43,10 @@ export function useHistory(kinds: HistoryQuery['kinds']) {
     if (lastEntry && pages?.hasNextPage) nextPage.run(lastEntry);
   }
 
-  const errorMessage = isOnline ? listener.errorMessage : NO_CONNECTION_MESSAGE;
   return {
     data: pages?.entries ?? filterSavedPage(savedPage, kinds),
     errorMessage,
-    retry: listener.retry,
+    retry,
     lastUpdatedAt: errorMessage === null ? null : receivedAt,
     isLoadingNextPage: nextPage.isRunning,
     nextPageErrorMessage: nextPage.errorMessage,
