@@ -51,7 +51,10 @@ export function createHistoryService(firestore: Firestore) {
     return Promise.all(entries.map((entry) => joinStudentName(historyQuery, entry)));
   }
 
-  /** Joins only the new entries of each snapshot. A snapshot that a newer one overtakes is dropped. */
+  /**
+   * Reports only the latest snapshot. Each entry is joined once, so a deleted student's name stays
+   * until the next subscription.
+   */
   function subscribeToFirstPage(historyQuery: HistoryQuery, observer: Observer<HistoryEntry[]>) {
     let joinedEntries: HistoryEntry[] = [];
     let latestEntries: LedgerEntry[] | null = null;

@@ -7,7 +7,7 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore';
-import { ConnectionError } from './connectionError';
+import { ConnectionError, REQUEST_TIMEOUT_MS } from './connectionError';
 
 export interface Observer<Data> {
   /** Receives only data that the server has confirmed. */
@@ -67,6 +67,8 @@ function subscribeToConfirmedData<Data>(
     onError: (error: Error) => void,
   ) => Unsubscribe,
 ): Unsubscribe {
+  // A new listener can start with a cached snapshot, and gets as long as any other request.
+  const firstResponseDueAt = performance.now() + REQUEST_TIMEOUT_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function reportError(error: Error) {
@@ -78,7 +80,8 @@ function subscribeToConfirmedData<Data>(
     clearTimeout(timer);
     if (fromCache) {
       const error = new ConnectionError('the snapshot is from the local cache');
-      timer = setTimeout(() => reportError(error), CONFIRMATION_TIMEOUT_MS);
+      const timeoutMs = Math.max(CONFIRMATION_TIMEOUT_MS, firstResponseDueAt - performance.now());
+      timer = setTimeout(() => reportError(error), timeoutMs);
     } else {
       observer.onData(data);
     }
