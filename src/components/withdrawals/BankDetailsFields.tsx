@@ -66,6 +66,8 @@ export function BankDetailsFields({ needsPassword, getFieldProps }: BankDetailsF
       />
       <FormField
         {...getFieldProps('accountNumber')}
+        // Return must not save the number unchecked, because it is masked afterwards.
+        {...(!needsPassword && { returnKeyType: 'done', onSubmitEditing: undefined })}
         label="Account number"
         icon="card-outline"
         hint="After you save, only the last four digits are shown."

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakePayoutProvider } from '@/test/fakes/fakePayoutProvider';
 import { createMerchant } from '@/test/fixtures/accounts';
 import { createCampus } from '@/test/fixtures/campus';
@@ -72,6 +72,16 @@ describe('Bank details', () => {
 
     expect(await screen.findByText('An account number has 7 to 16 digits.')).toBeOnTheScreen();
     expect(phone.getCallCount('saveBankAccount')).toBe(0);
+  });
+
+  test("the account number's return key does not save", async () => {
+    const { phone } = await launchEmptyForm();
+    await fillBankForm('Absa', '1234567');
+    const call = jest.spyOn(phone.services.callables, 'call');
+
+    await act(async () => fireEvent(screen.getByLabelText('Account number'), 'submitEditing'));
+
+    expect(call).not.toHaveBeenCalledWith('saveBankAccount', expect.anything());
   });
 
   test('replaces the account with the right password', async () => {
