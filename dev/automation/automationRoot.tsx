@@ -1,5 +1,4 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
-import { disableNetwork } from 'firebase/firestore';
 
 import { App } from '@/app/app';
 import { createServices } from '@/src/services/services';
@@ -30,7 +29,6 @@ export function createAutomationRoot({ address, cameraUse }: AutomationSettings)
     async signIn(email, password) {
       await signInWithEmailAndPassword(clients.auth, email, password);
     },
-    closeConnection: () => disableNetwork(clients.firestore),
   };
 
   return function AutomationRoot() {

@@ -17,8 +17,6 @@ declare global {
     automation: {
       device: FakeDevice;
       signIn(email: string, password: string): Promise<void>;
-      /** Ends the app's listeners, which the emulator would keep after the page has closed. */
-      closeConnection(): Promise<void>;
     };
   }
 }
