@@ -65,6 +65,11 @@ test('merchant home, refund and tools', async ({ page }) => {
   await setOnline(page, false);
   await waitForText(page, "You're offline");
   await capture(page, 'merchant-home-offline');
+  await pressControl(page, 'Johan V.');
+  await pressControl(page, /^Refund$/);
+  await waitForText(page, 'No connection');
+  await capture(page, 'merchant-refund-offline');
+  await pressControl(page, 'Back');
   await pressControl(page, 'Payment sound');
   await capture(page, 'merchant-home-tools');
   await pressControl(page, 'Monthly statement');

@@ -141,6 +141,17 @@ describe('refunding a recent payment', () => {
     expect(screen.getByRole('button', { name: 'Refund R31.00' })).toBeDisabled();
   });
 
+  test('reports no connection as soon as it opens offline', async () => {
+    const { phone } = await launchMerchantHome();
+    await act(async () => phone.goOffline());
+    await pressButton(/^Lerato M\./);
+
+    await pressButton('Refund');
+
+    await screen.findByRole('heading', { name: 'Refund' });
+    expect(screen.getByText('No connection, try again')).toBeOnTheScreen();
+  });
+
   test('in full shows its result when retried after a lost response', async () => {
     const { campus, student, phone } = await launchRefund();
     await pressButton('Full amount · R30.00');
